@@ -9,6 +9,9 @@ info:
     `updatedAt`; the later request wins a tie, and a value in the future is capped to the server's time. A write that
     differs from the stored record only in `updatedAt` has no effect. Timestamps have millisecond precision.
     A request body is limited to 1 MiB.
+
+    Timestamps and dates lie in the years 1900 to 9999. Responses give timestamps in UTC with three decimals. A request
+    that refers to a vehicle, company or partner that the user does not have gets 400 `unknown_reference`.
 security:
   - sessionToken: []
 paths:
@@ -48,7 +51,8 @@ paths:
       summary: Exchange a sign-in code for a session token
       description: |
         A code is valid for 10 minutes and one use; otherwise the answer is 400 `invalid_code`. After five wrong codes
-        the address is blocked for 15 minutes, and after 20 for a day (429 `too_many_attempts`).
+        the address is blocked for 15 minutes, and after 20 for a day (429 `too_many_attempts`). Attempts are also
+        limited per IP address (429 `rate_limited`).
       security: []
       requestBody:
         required: true
@@ -122,6 +126,7 @@ paths:
       description: |
         The client offers two subprotocols, `wegbuch.v1` and its session token; the server selects `wegbuch.v1`.
         The server sends `{"revision": 42}` on connection and after each change. Data moves over HTTP only.
+        It closes the connection with code 1008 when the session ends, and with 1001 when it shuts down.
       responses:
         '101': { description: The connection is upgraded. }
         default: { $ref: '#/components/responses/Error' }
@@ -149,6 +154,7 @@ paths:
         Rules in order: a stored finalised trip gives 409 `trip_finalised`. A tombstone gives 409 `trip_deleted`, unless
         the request finalises the trip, which restores it. A write without effect returns the stored trip. A stale
         `revision` gives 409 `revision_conflict`. Then a finalising request wins, else the later `updatedAt`.
+        A trip keeps the `origin` with which it was first stored.
       requestBody:
         required: true
         content:
@@ -187,6 +193,7 @@ paths:
         Replaces the trips in `tombstones`, which need not exist, with the derived `trips`. If the derived trips are
         already stored, the request is a retry and has no effect. Otherwise a source that is finalised, deleted or has
         a stale `revision` rejects the whole request with 409, which carries the server's copies of all sources.
+        Neither list may be empty, and no ID may occur twice.
       requestBody:
         required: true
         content:

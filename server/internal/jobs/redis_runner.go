@@ -1,0 +1,121 @@
+package jobs
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+	"github.com/redis/go-redis/v9"
+)
+
+const (
+	signInMailTask = "sign_in_mail"
+	purgeTask      = "purge_expired"
+
+	workerCount = 4
+	jobTimeout  = 30 * time.Second
+	// The user waits for the sign-in mail, so the queue is polled and retried far sooner than asynq would by default.
+	pollInterval    = 200 * time.Millisecond
+	firstRetryDelay = time.Second
+	// maxMailRetries spreads the attempts over about the lifetime of a code.
+	maxMailRetries = 9
+)
+
+// RedisRunner is a Runner on asynq. Its payloads hold IDs only.
+type RedisRunner struct {
+	redis     *redis.Client
+	queue     asynq.Option
+	client    *asynq.Client
+	server    *asynq.Server
+	scheduler *asynq.Scheduler
+}
+
+// NewRedisRunner returns a runner for queueName. All instances that share a database must use the same queueName.
+func NewRedisRunner(client *redis.Client, queueName string, logger *slog.Logger) *RedisRunner {
+	return &RedisRunner{
+		redis:  client,
+		queue:  asynq.Queue(queueName),
+		client: asynq.NewClientFromRedisClient(client),
+		server: asynq.NewServerFromRedisClient(client, asynq.Config{
+			Concurrency:              workerCount,
+			Queues:                   map[string]int{queueName: 1},
+			TaskCheckInterval:        pollInterval,
+			DelayedTaskCheckInterval: firstRetryDelay,
+			RetryDelayFunc:           func(retryCount int, _ error, _ *asynq.Task) time.Duration { return firstRetryDelay << retryCount },
+			ErrorHandler: asynq.ErrorHandlerFunc(func(_ context.Context, task *asynq.Task, err error) {
+				logger.Error("job failed", "job", task.Type(), "error", err)
+			}),
+			Logger:   asynqLogger{logger},
+			LogLevel: asynq.WarnLevel,
+		}),
+		scheduler: asynq.NewSchedulerFromRedisClient(client, &asynq.SchedulerOpts{Logger: asynqLogger{logger}, LogLevel: asynq.WarnLevel}),
+	}
+}
+
+// ConnectRedis returns a client for redisURL after checking that Redis answers.
+func ConnectRedis(ctx context.Context, redisURL string) (*redis.Client, error) {
+	options, err := redis.ParseURL(redisURL)
+	if err != nil {
+		// The parser's error quotes the URL, which may contain a password.
+		return nil, errors.New("REDIS_URL must have the form redis://[USER:PASSWORD@]HOST:PORT[/DATABASE], or rediss:// for TLS")
+	}
+	options.ContextTimeoutEnabled = true
+	client := redis.NewClient(options)
+	if err := client.Ping(ctx).Err(); err != nil {
+		return nil, errors.Join(fmt.Errorf("connect to Redis at REDIS_URL: %w", err), client.Close())
+	}
+	return client, nil
+}
+
+// Start implements Runner. It also enqueues one purge, since an instance may be replaced before PurgeInterval is over.
+func (r *RedisRunner) Start(worker Worker) error {
+	purge := asynq.NewTask(purgeTask, nil, r.queue, asynq.MaxRetry(0), asynq.Timeout(jobTimeout))
+	if _, err := r.client.Enqueue(purge); err != nil {
+		return fmt.Errorf("enqueue purge: %w", err)
+	}
+	if _, err := r.scheduler.Register("@every "+PurgeInterval.String(), purge); err != nil {
+		return fmt.Errorf("schedule purge: %w", err)
+	}
+
+	mux := asynq.NewServeMux()
+	mux.HandleFunc(purgeTask, func(ctx context.Context, _ *asynq.Task) error { return worker.PurgeExpired(ctx) })
+	mux.HandleFunc(signInMailTask, func(ctx context.Context, task *asynq.Task) error {
+		requestID, err := uuid.ParseBytes(task.Payload())
+		if err != nil {
+			return errors.Join(err, asynq.SkipRetry)
+		}
+		return worker.SendCode(ctx, requestID)
+	})
+	return errors.Join(r.server.Start(mux), r.scheduler.Start())
+}
+
+// Stop implements Runner.
+func (r *RedisRunner) Stop() {
+	r.scheduler.Shutdown()
+	r.server.Shutdown()
+}
+
+// Ping implements Runner.
+func (r *RedisRunner) Ping(ctx context.Context) error { return r.redis.Ping(ctx).Err() }
+
+// EnqueueSignInMail implements Runner.
+func (r *RedisRunner) EnqueueSignInMail(ctx context.Context, requestID uuid.UUID) error {
+	task := asynq.NewTask(signInMailTask, []byte(requestID.String()), r.queue, asynq.MaxRetry(maxMailRetries), asynq.Timeout(jobTimeout))
+	if _, err := r.client.EnqueueContext(ctx, task); err != nil {
+		return fmt.Errorf("enqueue sign-in mail: %w", err)
+	}
+	return nil
+}
+
+// asynqLogger adapts slog to asynq.Logger.
+type asynqLogger struct{ logger *slog.Logger }
+
+func (l asynqLogger) Debug(args ...any) { l.logger.Debug(fmt.Sprint(args...)) }
+func (l asynqLogger) Info(args ...any)  { l.logger.Info(fmt.Sprint(args...)) }
+func (l asynqLogger) Warn(args ...any)  { l.logger.Warn(fmt.Sprint(args...)) }
+func (l asynqLogger) Error(args ...any) { l.logger.Error(fmt.Sprint(args...)) }
+func (l asynqLogger) Fatal(args ...any) { l.logger.Error(fmt.Sprint(args...)) }
