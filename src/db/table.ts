@@ -1,0 +1,72 @@
+import snakeCase from 'lodash/snakeCase';
+import type { Database, SqlValue } from '../services/database';
+
+type FieldType = 'text' | 'number' | 'timestamp' | 'boolean' | 'json';
+
+/** Maps a record type to a table whose columns are the snake-case field names. */
+export interface Table<Entity> {
+  name: string;
+  fields: Record<keyof Entity, FieldType>;
+  selectSql: string;
+  upsertSql: string;
+  encodeRow(entity: Entity): SqlValue[];
+  decodeRow(row: Record<string, SqlValue>): Entity;
+}
+
+function encodeValue(type: FieldType, value: unknown): SqlValue {
+  if (type === 'boolean') return value ? 1 : 0;
+  if (type === 'json') return JSON.stringify(value);
+  return value as SqlValue;
+}
+
+function decodeValue(type: FieldType, value: SqlValue | undefined): unknown {
+  if (type === 'boolean') return value === 1;
+  if (type === 'json') return JSON.parse(String(value));
+  return value;
+}
+
+/** `computedColumns` are written with each record for use in queries, and are not read back into it. */
+export function defineTable<Entity extends { id: string }>(
+  name: string,
+  fields: Record<keyof Entity, FieldType>,
+  computedColumns: Record<string, (entity: Entity) => SqlValue> = {},
+): Table<Entity> {
+  const fieldEntries = Object.entries(fields) as [keyof Entity & string, FieldType][];
+  const columns = [...Object.keys(fields).map(snakeCase), ...Object.keys(computedColumns)];
+  const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
+  return {
+    name,
+    fields,
+    selectSql: `SELECT ${fieldEntries.map(([field]) => `${snakeCase(field)} AS ${field}`).join(', ')} FROM ${name}`,
+    upsertSql: `INSERT INTO ${name} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
+      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
+    encodeRow: (entity) => [
+      ...fieldEntries.map(([field, type]) => encodeValue(type, entity[field])),
+      ...Object.values(computedColumns).map((computeValue) => computeValue(entity)),
+    ],
+    decodeRow: (row) =>
+      Object.fromEntries(fieldEntries.map(([field, type]) => [field, decodeValue(type, row[field])])) as Entity,
+  };
+}
+
+/** `clauses` is the SQL after `FROM table`, such as `WHERE vehicle_id = ? ORDER BY read_at`. */
+export function selectRecords<Entity>(
+  database: Database,
+  table: Table<Entity>,
+  clauses = '',
+  parameters: SqlValue[] = [],
+): Entity[] {
+  return database.queryRows<Record<string, SqlValue>>(`${table.selectSql} ${clauses}`, parameters).map(table.decodeRow);
+}
+
+export function findRecord<Entity>(database: Database, table: Table<Entity>, id: string): Entity | undefined {
+  return selectRecords(database, table, 'WHERE id = ?', [id])[0];
+}
+
+export function upsertRecord<Entity>(database: Database, table: Table<Entity>, entity: Entity): void {
+  database.runStatement(table.upsertSql, table.encodeRow(entity));
+}
+
+export function deleteRecord<Entity>(database: Database, table: Table<Entity>, id: string): void {
+  database.runStatement(`DELETE FROM ${table.name} WHERE id = ?`, [id]);
+}

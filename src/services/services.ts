@@ -1,0 +1,15 @@
+import type { Clock } from './clock';
+import type { DatabaseService } from './database';
+import type { DeviceInfo } from './device';
+import type { SecureStoreService } from './secureStore';
+
+/** Everything that the app needs from the platform. An entry point builds it and passes it in. */
+export interface Services {
+  apiUrl: string;
+  clock: Clock;
+  /** Returns a random UUID. */
+  createId(): string;
+  databases: DatabaseService;
+  device: DeviceInfo;
+  secureStore: SecureStoreService;
+}
