@@ -1,0 +1,28 @@
+import type { Clock } from '../../src/services/clock';
+import type { DeviceInfo } from '../../src/services/device';
+import type { Services } from '../../src/services/services';
+import { createFakeSecureStore } from './fakeSecureStore';
+import type { SqlJsDatabases } from './sqlJsDatabases';
+
+interface FakeServicesOptions<TimeSource extends Clock> {
+  apiUrl: string;
+  clock: TimeSource;
+  databases: SqlJsDatabases;
+  device?: Partial<DeviceInfo>;
+}
+
+/** Builds services that need neither a phone nor React Native. Each fake exposes its own controls. */
+export function createFakeServices<TimeSource extends Clock>(options: FakeServicesOptions<TimeSource>) {
+  const { apiUrl, clock, databases } = options;
+  const device: DeviceInfo = { name: 'Pixel 9', platform: 'android', appVersion: '0.1.0', languageCode: 'en' };
+  return {
+    apiUrl,
+    clock,
+    createId: (): string => crypto.randomUUID(),
+    databases,
+    device: { ...device, ...options.device },
+    secureStore: createFakeSecureStore(),
+  } satisfies Services;
+}
+
+export type FakeServices<TimeSource extends Clock = Clock> = ReturnType<typeof createFakeServices<TimeSource>>;

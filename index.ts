@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { z } from 'zod';
+import { createNativeServices } from './src/adapters/createNativeServices';
+import { App } from './src/App';
+
+const apiUrl = z
+  .url({ protocol: /^https$/, error: 'EXPO_PUBLIC_API_URL must be an https URL' })
+  .parse(process.env.EXPO_PUBLIC_API_URL);
+const services = createNativeServices(apiUrl);
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,17 @@
+import { randomUUID } from 'expo-crypto';
+import type { Services } from '../services/services';
+import { databases } from './databases';
+import { getDeviceInfo } from './device';
+import { secureStore } from './secureStore';
+import { systemClock } from './systemClock';
+
+export function createNativeServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    clock: systemClock,
+    createId: randomUUID,
+    databases,
+    device: getDeviceInfo(),
+    secureStore,
+  };
+}

@@ -1,0 +1,3 @@
+import type { odometer as english } from '../en/odometer';
+
+export const odometer: typeof english = {};
