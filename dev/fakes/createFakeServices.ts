@@ -1,6 +1,7 @@
 import type { Clock } from '../../src/services/clock';
 import type { DeviceInfo } from '../../src/services/device';
 import type { Services } from '../../src/services/services';
+import { createFakeBilling } from './fakeBilling';
 import { createFakeSecureStore } from './fakeSecureStore';
 import type { SqlJsDatabases } from './sqlJsDatabases';
 
@@ -17,6 +18,7 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
   const device: DeviceInfo = { name: 'Pixel 9', platform: 'android', appVersion: '0.1.0', languageCode: 'en' };
   return {
     apiUrl,
+    billing: createFakeBilling(clock),
     clock,
     createId: (): string => crypto.randomUUID(),
     databases,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services/services';
+import { billing } from './billing';
 import { databases } from './databases';
 import { getDeviceInfo } from './device';
 import { secureStore } from './secureStore';
@@ -8,6 +9,7 @@ import { systemClock } from './systemClock';
 export function createNativeServices(apiUrl: string): Services {
   return {
     apiUrl,
+    billing,
     clock: systemClock,
     createId: randomUUID,
     databases,

@@ -1,3 +1,4 @@
+import type { BillingService } from './billing';
 import type { Clock } from './clock';
 import type { DatabaseService } from './database';
 import type { DeviceInfo } from './device';
@@ -6,6 +7,7 @@ import type { SecureStoreService } from './secureStore';
 /** Everything that the app needs from the platform. An entry point builds it and passes it in. */
 export interface Services {
   apiUrl: string;
+  billing: BillingService;
   clock: Clock;
   /** Returns a random UUID. */
   createId(): string;
