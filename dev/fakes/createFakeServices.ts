@@ -2,6 +2,8 @@ import type { Clock } from '../../src/services/clock';
 import type { DeviceInfo } from '../../src/services/device';
 import type { Services } from '../../src/services/services';
 import { createFakeBilling } from './fakeBilling';
+import { createFakeAppState } from './fakeAppState';
+import { createFakeNotifications } from './fakeNotifications';
 import { createFakeSecureStore } from './fakeSecureStore';
 import type { SqlJsDatabases } from './sqlJsDatabases';
 
@@ -23,6 +25,8 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
     createId: (): string => crypto.randomUUID(),
     databases,
     device: { ...device, ...options.device },
+    appState: createFakeAppState(),
+    notifications: createFakeNotifications(),
     secureStore: createFakeSecureStore(),
   } satisfies Services;
 }

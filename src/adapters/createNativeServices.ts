@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import type { Services } from '../services/services';
 import { billing } from './billing';
+import { appState } from './appState';
 import { databases } from './databases';
 import { getDeviceInfo } from './device';
+import { createNotificationService } from './notifications';
 import { secureStore } from './secureStore';
 import { systemClock } from './systemClock';
 
@@ -14,6 +16,8 @@ export function createNativeServices(apiUrl: string): Services {
     createId: randomUUID,
     databases,
     device: getDeviceInfo(),
+    appState,
+    notifications: createNotificationService(),
     secureStore,
   };
 }

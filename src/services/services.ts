@@ -1,7 +1,9 @@
 import type { BillingService } from './billing';
+import type { AppStateService } from './appState';
 import type { Clock } from './clock';
 import type { DatabaseService } from './database';
 import type { DeviceInfo } from './device';
+import type { NotificationService } from './notifications';
 import type { SecureStoreService } from './secureStore';
 
 /** Everything that the app needs from the platform. An entry point builds it and passes it in. */
@@ -13,5 +15,7 @@ export interface Services {
   createId(): string;
   databases: DatabaseService;
   device: DeviceInfo;
+  appState: AppStateService;
+  notifications: NotificationService;
   secureStore: SecureStoreService;
 }

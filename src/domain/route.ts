@@ -1,0 +1,49 @@
+import { decode, encode } from '@googlemaps/polyline-codec';
+import simplify from 'simplify-js';
+import { EARTH_RADIUS_METERS, getDistanceMeters, RADIANS_PER_DEGREE, type Position } from './geo';
+
+export const ROUTE_TOLERANCE_METERS = 25;
+
+const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
+
+/** Metres east (`x`) and north (`y`) of an origin. */
+export interface PlanarPoint {
+  x: number;
+  y: number;
+}
+
+/** Returns an equirectangular projection, which is accurate near `origin`. */
+export function createProjection(origin: Position): (position: Position) => PlanarPoint {
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
+  return ({ lat, lon }) => ({ x: (lon - origin.lon) * metersPerLonDegree, y: (lat - origin.lat) * METERS_PER_DEGREE });
+}
+
+/** Encodes only latitude and longitude, with five decimals. */
+export function encodeRoute(positions: readonly Position[]): string {
+  return encode(positions.map(({ lat, lon }) => [lat, lon]));
+}
+
+export function decodeRoute(encodedRoute: string): Position[] {
+  return decode(encodedRoute).map(([lat, lon]) => ({ lat, lon }));
+}
+
+/** Returns the elements of `positions` that Douglas-Peucker keeps, always including the first and the last. */
+export function simplifyRoute<Point extends Position>(
+  positions: readonly Point[],
+  toleranceMeters = ROUTE_TOLERANCE_METERS,
+): Point[] {
+  const origin = positions[Math.floor(positions.length / 2)];
+  if (!origin) return [];
+  const project = createProjection(origin);
+  const points = positions.map((position) => ({ ...project(position), position }));
+  // The third argument skips the library's radial pre-pass, which would allow twice the tolerance.
+  const keptPoints = simplify(points, toleranceMeters, true) as typeof points;
+  return keptPoints.map(({ position }) => position);
+}
+
+export function getRouteLengthMeters(positions: readonly Position[]): number {
+  return positions.reduce(
+    (lengthMeters, position, index) => lengthMeters + getDistanceMeters(positions[index - 1] ?? position, position),
+    0,
+  );
+}
