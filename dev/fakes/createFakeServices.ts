@@ -4,6 +4,8 @@ import type { Services } from '../../src/services/services';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeAppState } from './fakeAppState';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakeFiles } from './fakeFiles';
+import { createFakePrint } from './fakePrint';
 import { createFakeSecureStore } from './fakeSecureStore';
 import type { SqlJsDatabases } from './sqlJsDatabases';
 
@@ -18,6 +20,7 @@ interface FakeServicesOptions<TimeSource extends Clock> {
 export function createFakeServices<TimeSource extends Clock>(options: FakeServicesOptions<TimeSource>) {
   const { apiUrl, clock, databases } = options;
   const device: DeviceInfo = { name: 'Pixel 9', platform: 'android', appVersion: '0.1.0', languageCode: 'en' };
+  const files = createFakeFiles();
   return {
     apiUrl,
     billing: createFakeBilling(clock),
@@ -27,6 +30,8 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
     device: { ...device, ...options.device },
     appState: createFakeAppState(),
     notifications: createFakeNotifications(),
+    files,
+    print: createFakePrint(files),
     secureStore: createFakeSecureStore(),
   } satisfies Services;
 }

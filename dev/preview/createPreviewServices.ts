@@ -4,6 +4,7 @@ import sqlJsWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import { systemClock } from '../../src/adapters/systemClock';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createSqlJsDatabases } from '../fakes/sqlJsDatabases';
+import { presentSharedFile } from './presentSharedFile';
 
 const STORAGE_KEY = 'wegbuch-preview';
 
@@ -33,6 +34,7 @@ export async function createPreviewServices(apiUrl: string): Promise<FakeService
     device: { languageCode: new Intl.Locale(navigator.language).language },
   });
   services.secureStore.items = new Map(snapshot.secureItems);
+  services.files.onShare = presentSharedFile;
 
   window.addEventListener('pagehide', () => {
     const nextSnapshot: PreviewSnapshot = {

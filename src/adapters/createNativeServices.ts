@@ -5,6 +5,8 @@ import { appState } from './appState';
 import { databases } from './databases';
 import { getDeviceInfo } from './device';
 import { createNotificationService } from './notifications';
+import { files } from './files';
+import { print } from './print';
 import { secureStore } from './secureStore';
 import { systemClock } from './systemClock';
 
@@ -18,6 +20,8 @@ export function createNativeServices(apiUrl: string): Services {
     device: getDeviceInfo(),
     appState,
     notifications: createNotificationService(),
+    files,
+    print,
     secureStore,
   };
 }

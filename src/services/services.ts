@@ -4,6 +4,8 @@ import type { Clock } from './clock';
 import type { DatabaseService } from './database';
 import type { DeviceInfo } from './device';
 import type { NotificationService } from './notifications';
+import type { FileService } from './files';
+import type { PrintService } from './print';
 import type { SecureStoreService } from './secureStore';
 
 /** Everything that the app needs from the platform. An entry point builds it and passes it in. */
@@ -17,5 +19,7 @@ export interface Services {
   device: DeviceInfo;
   appState: AppStateService;
   notifications: NotificationService;
+  files: FileService;
+  print: PrintService;
   secureStore: SecureStoreService;
 }
