@@ -91,7 +91,8 @@ export const settings: typeof english = {
     warningBody:
       'Alle Fahrten, das Änderungsprotokoll und die übrigen Daten von {{email}} werden vom Server und von deinen Handys gelöscht.',
     exportTitle: 'Exportiere zuerst dein Fahrtenbuch',
-    exportBody: 'Steuerunterlagen musst du bis zu 10 Jahre aufbewahren (§ 147 AO). Wir können sie nicht wiederherstellen.',
+    exportBody:
+      'Steuerunterlagen musst du bis zu 10 Jahre aufbewahren (§ 147 AO). Wir können sie nicht wiederherstellen.',
     subscriptionHint: 'Das Löschen kündigt Premium nicht. Kündige es in den Abo-Einstellungen deines Handys.',
     confirmationLabel: 'Tippe zur Bestätigung DELETE',
     confirmationMismatch: 'Tippe das Wort DELETE, um fortzufahren.',

@@ -15,7 +15,8 @@ export const subscription: typeof english = {
     expired: 'Premium ist abgelaufen',
     active: 'Premium ist aktiv',
   },
-  limitReachedBody: 'Neue Fahrten werden nicht gespeichert. Deine bisherigen kannst du weiter bearbeiten und exportieren.',
+  limitReachedBody:
+    'Neue Fahrten werden nicht gespeichert. Deine bisherigen kannst du weiter bearbeiten und exportieren.',
   expiredOn: 'Es endete am {{date}}.',
   benefits: {
     unlimitedTitle: 'Unbegrenzte Fahrten',
@@ -47,7 +48,10 @@ export const subscription: typeof english = {
     activating: { title: 'Premium wird aktiviert', body: 'Der Store hat deinen Kauf bestätigt.' },
     cancelled: { title: 'Kauf abgebrochen', body: 'Es wurde nichts abgebucht.' },
     nothingToRestore: { title: 'Kein Kauf gefunden', body: 'Der Store kennt kein aktives Abo für dich.' },
-    storeFailed: { title: 'Das hat nicht geklappt', body: 'Der Store meldet einen Fehler. Bitte versuche es noch einmal.' },
+    storeFailed: {
+      title: 'Das hat nicht geklappt',
+      body: 'Der Store meldet einen Fehler. Bitte versuche es noch einmal.',
+    },
     storeTimedOut: {
       title: 'Der Store antwortet nicht',
       body: 'Bitte versuche es noch einmal. Geht der Kauf doch noch durch, wird Premium automatisch aktiviert.',
