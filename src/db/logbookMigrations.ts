@@ -102,6 +102,9 @@ CREATE TABLE trips (
 CREATE INDEX trips_by_date ON trips (local_date, start_at);
 CREATE INDEX trips_by_vehicle ON trips (vehicle_id, start_at);
 CREATE INDEX trips_by_status ON trips (status, origin);
+CREATE INDEX trips_by_duration ON trips (end_at - start_at);
+CREATE INDEX reviewed_trips_by_time ON trips (start_at, start_lat, start_lon, end_lat, end_lon, status)
+  WHERE status IN ('reviewed', 'finalised');
 
 CREATE TABLE trip_tombstones (
   id TEXT PRIMARY KEY,

@@ -1,0 +1,10 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+import type { LocalDate } from './records';
+
+/** The tax administration accepts a purpose and partner that are added within this many days of the trip. */
+export const REVIEW_PERIOD_DAYS = 7;
+
+/** Returns 0 on the last day of the review period, and a negative number after it. */
+export function getReviewDaysLeft(tripDate: LocalDate, today: LocalDate): number {
+  return REVIEW_PERIOD_DAYS - differenceInCalendarDays(parseISO(today), parseISO(tripDate));
+}
