@@ -95,6 +95,18 @@ export function getLegalKmTenths({ gpsKm, odoStart, odoEnd }: Pick<Trip, 'gpsKm'
   return convertKmToTenths(odoStart !== null && odoEnd !== null ? odoEnd - odoStart : gpsKm);
 }
 
+/** True for a trip that was entered by hand, and for one that was split or merged from such trips. */
+export function isManualTrip({ origin, simplifiedRoute }: Pick<Trip, 'origin' | 'simplifiedRoute'>): boolean {
+  return origin === 'manual' || (origin === 'derived' && simplifiedRoute === '');
+}
+
+/** True if the odometer km differ from the GPS km by more than 20 %, and by at least the odometer's resolution. */
+export function hasOdometerDeviation(trip: Pick<Trip, 'gpsKm' | 'odoStart' | 'odoEnd'>): boolean {
+  const gpsKmTenths = convertKmToTenths(trip.gpsKm);
+  const differenceTenths = Math.abs(getLegalKmTenths(trip) - gpsKmTenths);
+  return differenceTenths >= 10 && differenceTenths * 5 > gpsKmTenths;
+}
+
 export interface TripViolation {
   field: keyof TripEdit;
   code: 'required' | 'tooLong' | 'outOfRange' | 'belowOdoStart';

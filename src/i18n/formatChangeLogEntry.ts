@@ -26,7 +26,8 @@ function formatValue({ t, language }: Translator, field: ChangeLogEntry['field']
       return isKeyOf(common.category, value) ? t(`common.category.${value}`) : value;
     case 'odoStart':
     case 'odoEnd':
-      return `${Number(value).toLocaleString(language)}\u00A0km`;
+      // An entry that was not applied may hold the text as it was typed.
+      return /^\d+$/.test(value) ? `${Number(value).toLocaleString(language)}\u00A0km` : value;
     case 'split':
     case 'merge':
       return value

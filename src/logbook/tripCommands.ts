@@ -12,7 +12,9 @@ import { getTripInStatus, removeTrip, writeTrip } from './tripStore';
 function hasBeenReviewed(logbook: Logbook, trip: Trip): boolean {
   return (
     trip.status !== 'draft' ||
-    listChangeLogEntries(logbook, trip).some(({ field, newValue }) => field === 'status' && newValue === 'reviewed')
+    listChangeLogEntries(logbook, trip).some(
+      ({ field, oldValue, newValue }) => field === 'status' && [oldValue, newValue].includes('reviewed'),
+    )
   );
 }
 

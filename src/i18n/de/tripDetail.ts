@@ -1,4 +1,6 @@
-export const tripDetail = {
+import type { tripDetail as english } from '../en/tripDetail';
+
+export const tripDetail: typeof english = {
   changeLog: {
     emptyValue: '(leer)',
     notApplied: 'Nicht übernommen: Eine Änderung auf einem anderen Gerät hatte Vorrang',
