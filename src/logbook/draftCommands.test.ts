@@ -125,7 +125,9 @@ test('text typed into a trip that another device has finalised is logged as not 
   const { logbook, trip } = await createTrip({ status: 'finalised', category: 'private' });
   commitDraft(logbook, trip.id, { purpose: 'Kickoff', appendedNote: 'Parking' });
 
-  expect(listChangeLogEntries(logbook, trip)).toMatchObject([{ field: 'purpose', newValue: 'Kickoff', applied: false }]);
+  expect(listChangeLogEntries(logbook, trip)).toMatchObject([
+    { field: 'purpose', newValue: 'Kickoff', applied: false },
+  ]);
   expect(readDraft(logbook, trip.id)).toEqual({ appendedNote: 'Parking' });
 });
 

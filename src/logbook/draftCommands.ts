@@ -104,7 +104,13 @@ function logUnappliedText(logbook: Logbook, trip: Trip, draft: Draft): void {
     // A Draft may exceed the length limit of an entry.
     for (const characters of chunk([...typedText], LIMITS.notesLength)) {
       const field = TYPED_FIELD_LOG_NAMES[formField];
-      appendChangeLogEntry(logbook, { tripId: trip.id, field, oldValue, newValue: characters.join(''), applied: false });
+      appendChangeLogEntry(logbook, {
+        tripId: trip.id,
+        field,
+        oldValue,
+        newValue: characters.join(''),
+        applied: false,
+      });
     }
   }
 }
