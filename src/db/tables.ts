@@ -1,7 +1,7 @@
 import type { ChangeLogEntry } from '../domain/changeLog';
 import { getLocalDate } from '../domain/localTime';
 import type { BusinessPartner, Company, OdometerReading, RatePeriod, SavedLocation, Vehicle } from '../domain/records';
-import { createSearchKey } from '../domain/text';
+import { createSearchableText, createSearchKey } from '../domain/text';
 import { getLegalKmTenths, type Trip, type TripTombstone } from '../domain/trip';
 import { defineTable, type Table } from './table';
 
@@ -106,7 +106,7 @@ export const tripsTable = defineTable<Trip>(
     local_date: (trip) => getLocalDate(trip.startAt, trip.startUtcOffsetMinutes),
     legal_km_tenths: getLegalKmTenths,
     search_key: (trip) =>
-      createSearchKey([trip.startAddress, trip.endAddress, trip.purpose, trip.finalisedPartnerName].join('\n')),
+      createSearchableText([trip.startAddress, trip.endAddress, trip.purpose, trip.finalisedPartnerName].join('\n')),
   },
 );
 

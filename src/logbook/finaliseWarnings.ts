@@ -1,6 +1,7 @@
+import countBy from 'lodash/countBy';
 import type { Logbook } from './logbook';
 import { findOverlappingTrips } from './overlaps';
-import type { TripSummary } from './tripSummaries';
+import { selectTripSummaries, type TripSummary } from './tripSummaries';
 
 export type FinaliseWarning = 'missingAddress' | 'overlap';
 
@@ -10,4 +11,22 @@ export function findFinaliseWarnings(logbook: Logbook, trip: TripSummary): Final
   if (trip.startAddress === '' || trip.endAddress === '') warnings.push('missingAddress');
   if (findOverlappingTrips(logbook, trip).length > 0) warnings.push('overlap');
   return warnings;
+}
+
+export interface FinalisePreview {
+  /** The reviewed trips among the requested ones. */
+  reviewedCount: number;
+  /** The number of reviewed trips that have each warning. */
+  warningCounts: Partial<Record<FinaliseWarning, number>>;
+}
+
+/** Returns what the confirmation before finalising `tripIds` has to state. */
+export function getFinalisePreview(logbook: Logbook, tripIds: string[]): FinalisePreview {
+  const trips = selectTripSummaries(logbook, "WHERE status = 'reviewed' AND id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(tripIds),
+  ]);
+  return {
+    reviewedCount: trips.length,
+    warningCounts: countBy(trips.flatMap((trip) => findFinaliseWarnings(logbook, trip))),
+  };
 }

@@ -1,0 +1,60 @@
+import { getLocalDate } from '../domain/localTime';
+import type { LocalDate } from '../domain/records';
+import type { Logbook } from './logbook';
+import { hasUnsentTripChange } from './outbox';
+import { findOverlappingTrips } from './overlaps';
+import { findPlainRecord } from './records';
+import { findSuggestion, type Suggestion } from './suggestions';
+import { buildFilterCondition, type TripFilter } from './tripFilter';
+import { findTripSummary, hasUncommittedFields, type TripSummary } from './tripSummaries';
+
+export const DAYS_PER_PAGE = 14;
+
+/** The matching trips of one day, newest first. */
+export interface TripDay {
+  date: LocalDate;
+  legalKmTenths: number;
+  tripIds: string[];
+}
+
+/**
+ * Lists the newest `dayCount` days with matching trips. Paging by whole days keeps each day total complete, and
+ * returning only IDs keeps a long list cheap to refresh: each visible row loads its own trip.
+ */
+export function listTripDays(logbook: Logbook, filter: TripFilter, dayCount: number): TripDay[] {
+  const { sql, parameters } = buildFilterCondition(logbook, filter);
+  // With any other index, SQLite would have to sort all matches before it could apply the limit.
+  const rows = logbook.database.queryRows<{ date: LocalDate; legalKmTenths: number; tripIds: string }>(
+    `SELECT local_date AS date, SUM(legal_km_tenths) AS legalKmTenths,
+            json_group_array(id ORDER BY start_at DESC, id) AS tripIds
+     FROM trips INDEXED BY trips_by_date WHERE ${sql}
+     GROUP BY local_date ORDER BY local_date DESC LIMIT ?`,
+    [...parameters, dayCount],
+  );
+  return rows.map((row) => ({ ...row, tripIds: JSON.parse(row.tripIds) as string[] }));
+}
+
+/** Everything that the list and the review queue show of one trip. */
+export interface TripListEntry {
+  trip: TripSummary;
+  date: LocalDate;
+  partnerName: string;
+  suggestion: Suggestion | undefined;
+  hasOverlap: boolean;
+  hasUnsentChange: boolean;
+  hasUncommittedFields: boolean;
+}
+
+export function findTripListEntry(logbook: Logbook, tripId: string): TripListEntry | undefined {
+  const trip = findTripSummary(logbook, tripId);
+  if (!trip) return undefined;
+  return {
+    trip,
+    date: getLocalDate(trip.startAt, trip.startUtcOffsetMinutes),
+    partnerName: trip.finalisedPartnerName || (findPlainRecord(logbook, 'partners', trip.partnerId ?? '')?.name ?? ''),
+    suggestion: findSuggestion(logbook, trip),
+    hasOverlap: findOverlappingTrips(logbook, trip).length > 0,
+    hasUnsentChange: hasUnsentTripChange(logbook, trip.id),
+    hasUncommittedFields: hasUncommittedFields(logbook, trip.id),
+  };
+}
