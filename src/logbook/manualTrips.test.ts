@@ -1,9 +1,11 @@
 import times from 'lodash/times';
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import { getLocalDate } from '../domain/localTime';
+import { createDefaultSchedule, createManualTripSchema } from '../domain/manualTripForm';
 import { listChangeLogEntries } from './changeLog';
 import { getEntitlement } from './entitlement';
-import { addManualTrip } from './manualTrips';
+import { addManualTrip, addManualTripsFromForm } from './manualTrips';
+import { savePlainRecord } from './records';
 
 async function createDevice(now = '2027-01-11T12:00+01:00') {
   const { logbook, vehicle, company } = await createTestDevice({ startTime: Date.parse(now) });
@@ -48,18 +50,91 @@ test('a manual trip is refused at the free limit', async () => {
   expect(() => addManualTrip(logbook, fields)).toThrow(expect.objectContaining({ code: 'freeLimitReached' }));
 });
 
-test('a manual trip across New Year belongs to the old year', async () => {
-  const { logbook, fields } = await createDevice();
-  const startAt = Date.parse('2026-12-31T23:40+01:00');
-  const trip = addManualTrip(logbook, { ...fields, startAt, endAt: Date.parse('2027-01-01T00:20+01:00') });
+describe('the form', () => {
+  async function createForm(now?: string) {
+    const { logbook, fields } = await createDevice(now);
+    const values = {
+      ...createDefaultSchedule(logbook.clock),
+      vehicleId: fields.vehicleId,
+      companyId: fields.companyId,
+      startAddress: 'Telgte',
+      endAddress: 'Münster',
+      km: '18,6 km',
+      category: 'business',
+      purpose: 'Workshop',
+      partnerName: 'Kranich GmbH',
+    };
+    return { logbook, values };
+  }
 
-  expect(getLocalDate(trip.startAt, trip.startUtcOffsetMinutes)).toBe('2026-12-31');
-});
+  test('the return trip swaps the addresses and keeps the rest', async () => {
+    const { logbook, values } = await createForm();
+    const [outbound, returnTrip] = addManualTripsFromForm(logbook, { ...values, hasReturnTrip: true });
 
-test('a manual trip across the start of summer time stores both UTC offsets', async () => {
-  const { logbook, fields } = await createDevice('2027-03-29T12:00+02:00');
-  const startAt = Date.parse('2027-03-28T01:50+01:00');
-  const trip = addManualTrip(logbook, { ...fields, startAt, endAt: Date.parse('2027-03-28T03:10+02:00') });
+    expect(returnTrip).toMatchObject({
+      startAddress: 'Münster',
+      endAddress: 'Telgte',
+      gpsKm: 18.6,
+      partnerId: outbound.partnerId,
+    });
+  });
 
-  expect(trip).toMatchObject({ startUtcOffsetMinutes: 60, endUtcOffsetMinutes: 120 });
+  test('neither trip is stored if only one free trip is left', async () => {
+    const { logbook, values } = await createForm();
+    times(19, () => addTrip(logbook));
+
+    expect(() => addManualTripsFromForm(logbook, { ...values, hasReturnTrip: true })).toThrow('no trips left');
+    expect(getEntitlement(logbook).freeTripsLeft).toBe(1);
+  });
+
+  test('the name of a saved location gives its address and position', async () => {
+    const { logbook, values } = await createForm();
+    const home = { name: 'Home', kind: 'home', address: 'Lindenstraße 4', lat: 51.98, lon: 7.78, radiusMeters: 150 };
+    savePlainRecord(logbook, 'savedLocations', { ...home, id: logbook.createId(), deleted: false });
+    const [trip] = addManualTripsFromForm(logbook, { ...values, startAddress: 'home' });
+
+    expect(trip).toMatchObject({ startAddress: 'Lindenstraße 4', startLat: 51.98, endLat: null });
+  });
+
+  test('a trip across New Year belongs to the old year', async () => {
+    const { logbook, values } = await createForm();
+    const [trip] = addManualTripsFromForm(logbook, {
+      ...values,
+      date: '2026-12-31',
+      startTime: '23:40',
+      endTime: '00:20',
+    });
+
+    expect(getLocalDate(trip.startAt, trip.startUtcOffsetMinutes)).toBe('2026-12-31');
+    expect(trip.endAt - trip.startAt).toBe(40 * 60_000);
+  });
+
+  test('a trip from 01:50 CET to 03:10 CEST takes 20 minutes', async () => {
+    const { logbook, values } = await createForm('2027-03-29T12:00+02:00');
+    const [trip] = addManualTripsFromForm(logbook, {
+      ...values,
+      date: '2027-03-28',
+      startTime: '01:50',
+      endTime: '03:10',
+    });
+
+    expect(trip.endAt - trip.startAt).toBe(20 * 60_000);
+    expect(trip).toMatchObject({ startUtcOffsetMinutes: 60, endUtcOffsetMinutes: 120 });
+  });
+
+  test.each([
+    [{ km: '' }, ['km: required']],
+    [{ km: '0' }, ['km: tooShort']],
+    [{ km: '1.234' }, ['km: ambiguous']],
+    [{ endAddress: ' ' }, ['endAddress: required']],
+    [{ km: 'far', endTime: '12:01' }, ['km: notANumber', 'endTime: inFuture']],
+    [{ date: '2026-03-29', startTime: '02:30' }, ['startTime: skippedTime']],
+    [{ hasReturnTrip: true, returnTime: '10:15' }, ['returnTime: beforeArrival']],
+    [{ hasReturnTrip: true, returnTime: '11:45' }, ['returnTime: inFuture']],
+  ])('%j gives %j', async (invalidValues, expectedIssues) => {
+    const { logbook, values } = await createForm();
+    const { issues } = createManualTripSchema(logbook.clock).safeParse({ ...values, ...invalidValues }).error;
+
+    expect(issues.map(({ path, message }) => `${path[0]}: ${message}`)).toEqual(expectedIssues);
+  });
 });

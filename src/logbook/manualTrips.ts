@@ -1,10 +1,13 @@
 import { LIMITS } from '../domain/limits';
-import { normaliseText } from '../domain/text';
+import { calculateManualTripTimes, createManualTripSchema, type ManualTripFormValues } from '../domain/manualTripForm';
+import { createSearchKey, normaliseText } from '../domain/text';
 import { convertKmToTenths, NEW_TRIP_DEFAULTS, type Trip } from '../domain/trip';
 import { appendChangeLogEntry } from './changeLog';
 import { getEntitlement } from './entitlement';
 import { LogbookError } from './errors';
 import { commitChange, type Logbook } from './logbook';
+import { findOrCreatePartner } from './partners';
+import { listPlainRecords } from './records';
 import { writeTrip } from './tripStore';
 
 type RequiredField = 'vehicleId' | 'companyId' | 'startAt' | 'endAt' | 'gpsKm';
@@ -55,5 +58,35 @@ export function addManualTrip(logbook: Logbook, fields: ManualTrip): Trip {
     });
     appendChangeLogEntry(logbook, { tripId: trip.id, field: 'status', oldValue: '', newValue: 'draft' });
     return trip;
+  });
+}
+
+/** Returns the address and position of the saved location that `text` names, or else `text` without a position. */
+function resolveAddress(logbook: Logbook, text: string) {
+  const location = listPlainRecords(logbook, 'savedLocations').find(
+    ({ name, address, deleted }) => !deleted && [name, address].map(createSearchKey).includes(createSearchKey(text)),
+  );
+  return { address: location?.address || text, lat: location?.lat ?? null, lon: location?.lon ?? null };
+}
+
+function resolveTripEnds(logbook: Logbook, startText: string, endText: string) {
+  const { address: startAddress, lat: startLat, lon: startLon } = resolveAddress(logbook, startText);
+  const { address: endAddress, lat: endLat, lon: endLon } = resolveAddress(logbook, endText);
+  return { startAddress, startLat, startLon, endAddress, endLat, endLon };
+}
+
+/** Stores the trip of the form and, if requested, its return trip: both or neither. */
+export function addManualTripsFromForm(logbook: Logbook, formValues: ManualTripFormValues): Trip[] {
+  const values = createManualTripSchema(logbook.clock).parse(formValues);
+  const { startAt, endAt, returnStartAt, returnEndAt } = calculateManualTripTimes(logbook.clock, values);
+  const { vehicleId, companyId, category, purpose, partnerName, startAddress, endAddress } = values;
+  return commitChange(logbook, () => {
+    const partnerId = partnerName === '' ? null : findOrCreatePartner(logbook, partnerName).id;
+    const sharedFields = { vehicleId, companyId, category, purpose, partnerId, gpsKm: values.km };
+    const legs = [{ startAt, endAt, ...resolveTripEnds(logbook, startAddress, endAddress) }];
+    if (values.hasReturnTrip) {
+      legs.push({ startAt: returnStartAt, endAt: returnEndAt, ...resolveTripEnds(logbook, endAddress, startAddress) });
+    }
+    return legs.map((leg) => addManualTrip(logbook, { ...sharedFields, ...leg }));
   });
 }

@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+import { getLocalDate, getLocalTime } from './localTime';
+import { parseNumberInput } from './numberInput';
+import type { LocalDate } from './records';
+import { shortTextSchema, tripFormValuesSchema } from './tripForm';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 86_400_000;
+
+export type ManualTripFormError = 'inFuture' | 'skippedTime' | 'beforeArrival' | 'tooShort';
+
+interface WallClock {
+  getTime(): number;
+  getUtcOffsetMinutes(timestampMs: number): number;
+}
+
+const addressSchema = shortTextSchema.pipe(z.string().min(1, 'required'));
+
+const kmSchema = z.string().transform((text, context) => {
+  const result = parseNumberInput(text, { maxDecimals: 1, maxValue: LIMITS.tripKm });
+  if (result.error === undefined && result.value) return result.value;
+  context.addIssue(result.error ?? (result.value === null ? 'required' : 'tooShort'));
+  return z.NEVER;
+});
+
+/** Times are `HH:mm` on the device's wall clock. */
+const scheduleSchema = z.object({
+  date: z.string(),
+  startTime: z.string(),
+  endTime: z.string(),
+  hasReturnTrip: z.boolean(),
+  returnDate: z.string(),
+  returnTime: z.string(),
+});
+
+const fieldsSchema = scheduleSchema.extend({
+  ...tripFormValuesSchema.pick({ category: true, vehicleId: true, companyId: true }).shape,
+  startAddress: addressSchema,
+  endAddress: addressSchema,
+  km: kmSchema,
+  purpose: shortTextSchema,
+  partnerName: shortTextSchema,
+});
+
+type Schedule = z.infer<typeof scheduleSchema>;
+export type ManualTripFormValues = z.input<typeof fieldsSchema>;
+
+function convertToTimestamp(clock: WallClock, date: LocalDate, time: string, addedDays = 0): number {
+  const wallClockMs = Date.parse(`${date}T${time}Z`) + addedDays * DAY_MS;
+  // The offset depends on the result, so the first estimate is corrected once.
+  const estimateMs = wallClockMs - clock.getUtcOffsetMinutes(wallClockMs) * MINUTE_MS;
+  return wallClockMs - clock.getUtcOffsetMinutes(estimateMs) * MINUTE_MS;
+}
+
+export function endsOnNextDay({ startTime, endTime }: Schedule): boolean {
+  return endTime < startTime;
+}
+
+/** The return trip takes as long as the outbound trip. */
+export function calculateManualTripTimes(clock: WallClock, schedule: Schedule) {
+  const startAt = convertToTimestamp(clock, schedule.date, schedule.startTime);
+  const endAt = convertToTimestamp(clock, schedule.date, schedule.endTime, endsOnNextDay(schedule) ? 1 : 0);
+  const returnStartAt = convertToTimestamp(clock, schedule.returnDate, schedule.returnTime);
+  return { startAt, endAt, returnStartAt, returnEndAt: returnStartAt + endAt - startAt };
+}
+
+function findScheduleError(clock: WallClock, schedule: Schedule): [keyof Schedule, ManualTripFormError] | undefined {
+  const { startAt, endAt, returnStartAt, returnEndAt } = calculateManualTripTimes(clock, schedule);
+  const isSkipped = (timestampMs: number, time: string) =>
+    getLocalTime(timestampMs, clock.getUtcOffsetMinutes(timestampMs)) !== time;
+  if (isSkipped(startAt, schedule.startTime)) return ['startTime', 'skippedTime'];
+  if (isSkipped(endAt, schedule.endTime)) return ['endTime', 'skippedTime'];
+  if (startAt > clock.getTime()) return ['startTime', 'inFuture'];
+  if (endAt > clock.getTime()) return ['endTime', 'inFuture'];
+  if (!schedule.hasReturnTrip) return undefined;
+  if (isSkipped(returnStartAt, schedule.returnTime)) return ['returnTime', 'skippedTime'];
+  if (returnStartAt < endAt) return ['returnTime', 'beforeArrival'];
+  return returnEndAt > clock.getTime() ? ['returnTime', 'inFuture'] : undefined;
+}
+
+/** The message of each issue is a `ManualTripFormError` or a `TripFormError`. */
+export function createManualTripSchema(clock: WallClock) {
+  return fieldsSchema.superRefine(
+    (values, context) => {
+      const [field, message] = findScheduleError(clock, values) ?? [];
+      if (field) context.addIssue({ code: 'custom', path: [field], message });
+    },
+    // By default, an error in another field would hide this one.
+    { when: () => true },
+  );
+}
+
+/** Proposes a trip of 30 minutes that began about two hours ago, and a return trip that has just ended. */
+export function createDefaultSchedule(clock: WallClock): Schedule {
+  const stepMs = 30 * MINUTE_MS;
+  const startAt = (Math.floor(clock.getTime() / stepMs) - 4) * stepMs;
+  const returnStartAt = startAt + 3 * stepMs;
+  const formatDate = (timestampMs: number) => getLocalDate(timestampMs, clock.getUtcOffsetMinutes(timestampMs));
+  const formatTime = (timestampMs: number) => getLocalTime(timestampMs, clock.getUtcOffsetMinutes(timestampMs));
+  return {
+    date: formatDate(startAt),
+    startTime: formatTime(startAt),
+    endTime: formatTime(startAt + stepMs),
+    hasReturnTrip: false,
+    returnDate: formatDate(returnStartAt),
+    returnTime: formatTime(returnStartAt),
+  };
+}
