@@ -4,7 +4,9 @@ import type { Services } from '../../src/services/services';
 import { createFakeBilling } from './fakeBilling';
 import { createFakeAppState } from './fakeAppState';
 import { createFakeNotifications } from './fakeNotifications';
+import { createFakeDateTimePicker } from './fakeDateTimePicker';
 import { createFakeFiles } from './fakeFiles';
+import { createFakeHaptics } from './fakeHaptics';
 import { createFakePrint } from './fakePrint';
 import { createFakeSecureStore } from './fakeSecureStore';
 import type { SqlJsDatabases } from './sqlJsDatabases';
@@ -27,10 +29,12 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
     clock,
     createId: (): string => crypto.randomUUID(),
     databases,
+    dateTimePicker: createFakeDateTimePicker(),
     device: { ...device, ...options.device },
     appState: createFakeAppState(),
     notifications: createFakeNotifications(),
     files,
+    haptics: createFakeHaptics(),
     print: createFakePrint(files),
     secureStore: createFakeSecureStore(),
   } satisfies Services;

@@ -5,6 +5,7 @@ import { systemClock } from '../../src/adapters/systemClock';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createSqlJsDatabases } from '../fakes/sqlJsDatabases';
 import { presentSharedFile } from './presentSharedFile';
+import { previewDateTimePicker } from './previewDateTimePicker';
 
 const STORAGE_KEY = 'wegbuch-preview';
 
@@ -35,6 +36,7 @@ export async function createPreviewServices(apiUrl: string): Promise<FakeService
   });
   services.secureStore.items = new Map(snapshot.secureItems);
   services.files.onShare = presentSharedFile;
+  Object.assign(services.dateTimePicker, previewDateTimePicker);
 
   window.addEventListener('pagehide', () => {
     const nextSnapshot: PreviewSnapshot = {

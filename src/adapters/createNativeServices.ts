@@ -3,7 +3,9 @@ import type { Services } from '../services/services';
 import { billing } from './billing';
 import { appState } from './appState';
 import { databases } from './databases';
+import { dateTimePicker } from './dateTimePicker';
 import { getDeviceInfo } from './device';
+import { haptics } from './haptics';
 import { createNotificationService } from './notifications';
 import { files } from './files';
 import { print } from './print';
@@ -17,7 +19,9 @@ export function createNativeServices(apiUrl: string): Services {
     clock: systemClock,
     createId: randomUUID,
     databases,
+    dateTimePicker,
     device: getDeviceInfo(),
+    haptics,
     appState,
     notifications: createNotificationService(),
     files,

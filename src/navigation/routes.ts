@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { LocalDate } from '../domain/records';
 import type { TripCategory, TripStatus } from '../domain/trip';
 
@@ -44,6 +45,8 @@ export type RootStackParamList = {
   DeleteAccount: undefined;
   Privacy: undefined;
 };
+
+export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
 
 declare global {
   namespace ReactNavigation {

@@ -2,7 +2,9 @@ import type { BillingService } from './billing';
 import type { AppStateService } from './appState';
 import type { Clock } from './clock';
 import type { DatabaseService } from './database';
+import type { DateTimePickerService } from './dateTimePicker';
 import type { DeviceInfo } from './device';
+import type { HapticsService } from './haptics';
 import type { NotificationService } from './notifications';
 import type { FileService } from './files';
 import type { PrintService } from './print';
@@ -16,7 +18,9 @@ export interface Services {
   /** Returns a random UUID. */
   createId(): string;
   databases: DatabaseService;
+  dateTimePicker: DateTimePickerService;
   device: DeviceInfo;
+  haptics: HapticsService;
   appState: AppStateService;
   notifications: NotificationService;
   files: FileService;

@@ -1,0 +1,17 @@
+import type { Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { TEXT_STYLES } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+
+/** A TextInput in the app's type and colours. The box around it shows the focus. */
+export function BareTextInput({ style, ...inputProps }: TextInputProps & { ref?: Ref<TextInput> }) {
+  const { colors } = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={colors.outline}
+      cursorColor={colors.text}
+      style={[TEXT_STYLES.input, { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 }, style]}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime, WorkspaceContext } from '../hooks/useRuntime';
+import { useTheme } from '../hooks/useTheme';
+import { SignedInNavigator, SignedOutNavigator } from './StackNavigators';
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    const { ground: background, card, text, border } = colors;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background, card, text, border } };
+  }, [colors, isDark]);
+}
+
+/** Shows Sign-in while nobody is signed in or the session has expired, and otherwise the user's screens. */
+export function RootNavigator() {
+  const runtime = useRuntime();
+  const theme = useNavigationTheme();
+  const { isExpired } = useStore(runtime.sessionStore);
+  const workspace = isExpired ? null : runtime.getWorkspace();
+
+  return (
+    <WorkspaceContext value={workspace}>
+      <NavigationContainer key={workspace?.user.id} theme={theme} documentTitle={{ enabled: false }}>
+        {workspace ? <SignedInNavigator /> : <SignedOutNavigator />}
+      </NavigationContainer>
+    </WorkspaceContext>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ComponentType } from 'react';
+import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import type { RootStackParamList, StackScreenProps } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+/** The component of each route. The first is the initial route. */
+export const STACK_SCREENS: { [Name in keyof RootStackParamList]?: ComponentType<StackScreenProps<Name>> } = {
+  Tabs: TabNavigator,
+
+  // Trips
+
+  // Records
+
+  // Settings
+  Permissions: PermissionsScreen,
+};

@@ -1,0 +1,7 @@
+import { useTranslation } from 'react-i18next';
+import { TabScreen } from '../../components/TabScreen';
+
+export function OverviewScreen() {
+  const { t } = useTranslation();
+  return <TabScreen title={t('common.tabs.Overview')} />;
+}
