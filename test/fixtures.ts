@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createNodeServices, DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
+import { openDeviceStorage } from '../src/account/deviceStorage';
+import { createSessionStore } from '../src/account/sessionStore';
+import { createTokenStore } from '../src/account/tokenStore';
 import { NEW_TRIP_DEFAULTS, type Trip } from '../src/domain/trip';
 import { commitChange, type Logbook } from '../src/logbook/logbook';
 import { findTripDefaults, updatePreferences } from '../src/logbook/preferences';
@@ -68,11 +71,14 @@ export function addTrip(logbook: Logbook, fields: Partial<Trip> = {}) {
 /** Creates a device on which a user has completed onboarding, without contacting a server. */
 export async function createTestDevice(options = {}) {
   const services = await createNodeServices(options);
+  const user = { id: randomUUID(), email: 'lena@example.com' };
+  await createTokenStore(services.secureStore).saveToken(user.id, 'token-that-no-server-knows');
+  createSessionStore(openDeviceStorage(services)).setState({ user });
   const runtime = getRuntime(services);
-  runtime.sessionStore.setState({ user: { id: randomUUID(), email: 'lena@example.com' } });
   const workspace = runtime.getWorkspace();
   if (!workspace) throw new Error('getWorkspace returned null for a signed-in user');
   const { logbook } = workspace;
+  workspace.syncEngine.skipRestore();
   updatePreferences(logbook, { hasSeenPermissions: true });
   return { services, runtime, workspace, logbook, vehicle: addVehicle(logbook), company: addCompany(logbook) };
 }

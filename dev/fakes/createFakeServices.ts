@@ -8,6 +8,7 @@ import { createFakeDateTimePicker } from './fakeDateTimePicker';
 import { createFakeFiles } from './fakeFiles';
 import { createFakeHaptics } from './fakeHaptics';
 import { createFakePrint } from './fakePrint';
+import { createFakeNetwork } from './fakeNetwork';
 import { createFakeSecureStore } from './fakeSecureStore';
 import type { SqlJsDatabases } from './sqlJsDatabases';
 
@@ -16,6 +17,8 @@ interface FakeServicesOptions<TimeSource extends Clock> {
   clock: TimeSource;
   databases: SqlJsDatabases;
   device?: Partial<DeviceInfo>;
+  /** Required under Node 20, which has no global `WebSocket`. */
+  WebSocketClass?: typeof WebSocket;
 }
 
 /** Builds services that need neither a phone nor React Native. Each fake exposes its own controls. */
@@ -36,6 +39,7 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
     files,
     haptics: createFakeHaptics(),
     print: createFakePrint(files),
+    network: createFakeNetwork(options.WebSocketClass ?? WebSocket),
     secureStore: createFakeSecureStore(),
   } satisfies Services;
 }

@@ -1,5 +1,6 @@
 import once from 'lodash/once';
 import initSqlJs from 'sql.js';
+import NodeWebSocket from 'ws';
 import type { DeviceInfo } from '../../src/services/device';
 import { createFakeServices, type FakeServices } from './createFakeServices';
 import { createFakeClock, type FakeClock } from './fakeClock';
@@ -26,5 +27,6 @@ export async function createNodeServices(options: NodeServicesOptions = {}): Pro
     clock: createFakeClock(options.startTime ?? DEFAULT_START_TIME),
     databases: createSqlJsDatabases(await loadSqlJs()),
     device: options.device,
+    WebSocketClass: NodeWebSocket as unknown as typeof WebSocket,
   });
 }

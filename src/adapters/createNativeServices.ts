@@ -9,6 +9,7 @@ import { haptics } from './haptics';
 import { createNotificationService } from './notifications';
 import { files } from './files';
 import { print } from './print';
+import { createNetwork } from './network';
 import { secureStore } from './secureStore';
 import { systemClock } from './systemClock';
 
@@ -26,6 +27,7 @@ export function createNativeServices(apiUrl: string): Services {
     notifications: createNotificationService(),
     files,
     print,
+    network: createNetwork(),
     secureStore,
   };
 }

@@ -141,6 +141,7 @@ CREATE TABLE outbox (
   payload TEXT,
   UNIQUE (collection, record_id)
 ) STRICT;
+CREATE INDEX outbox_by_collection ON outbox (collection, sequence);
 CREATE INDEX outbox_by_trip ON outbox (trip_id);
 
 ${CREATE_KEY_VALUES_TABLE}`;

@@ -95,7 +95,7 @@ function selectValidEdit(trip: Trip, edit: TripEdit): TripEdit {
 }
 
 /** Logs the typed text of `draft` as not applied, because another device has finalised `trip`. */
-function logUnappliedText(logbook: Logbook, trip: Trip, draft: Draft): void {
+export function logUnappliedText(logbook: Logbook, trip: Trip, draft: Draft): void {
   const storedValues = getTripFormValues(logbook, trip);
   for (const formField of Object.keys(TYPED_FIELD_LOG_NAMES) as (keyof typeof TYPED_FIELD_LOG_NAMES)[]) {
     const oldValue = storedValues[formField];

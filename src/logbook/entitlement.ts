@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { z } from 'zod';
 import { readValue, writeValue, type StoredValue } from '../db/keyValue';
 import { calculateEntitlement, type Entitlement } from '../domain/entitlement';
@@ -15,6 +16,7 @@ const ACCOUNT_PLAN: StoredValue<AccountPlan> = {
 };
 
 export function storeAccountPlan(logbook: Logbook, plan: AccountPlan): void {
+  if (isEqual(plan, readValue(logbook.database, ACCOUNT_PLAN))) return;
   commitChange(logbook, () => writeValue(logbook.database, ACCOUNT_PLAN, plan));
 }
 

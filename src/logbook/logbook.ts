@@ -19,11 +19,13 @@ export interface Logbook extends LogbookDependencies {
   /** `version` rises after each committed change. */
   changes: StoreApi<{ version: number }>;
   transactionDepth: number;
+  /** Rises with each write to the outbox, so that sync can ignore all other commits. */
+  enqueueCount: number;
 }
 
 export function openLogbook(dependencies: LogbookDependencies): Logbook {
   migrateDatabase(dependencies.database, LOGBOOK_MIGRATIONS);
-  return { ...dependencies, changes: createStore(() => ({ version: 0 })), transactionDepth: 0 };
+  return { ...dependencies, changes: createStore(() => ({ version: 0 })), transactionDepth: 0, enqueueCount: 0 };
 }
 
 /** Runs `change` in a transaction. Calls may nest; subscribers are notified after the outermost commit. */

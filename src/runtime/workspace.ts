@@ -1,19 +1,46 @@
+import type { SessionApi } from '../account/sessionApi';
 import type { SessionUser } from '../account/sessionStore';
+import type { ApiClient } from '../api/apiClient';
 import { openLogbook, type Logbook } from '../logbook/logbook';
 import type { Services } from '../services/services';
+import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 
 /** Everything that belongs to the signed-in user. */
 export interface Workspace {
   user: SessionUser;
   logbook: Logbook;
+  /** Sends requests with this user's token only. */
+  api: ApiClient;
+  syncEngine: SyncEngine;
 }
 
-export function openWorkspace(services: Services, deviceId: string, user: SessionUser): Workspace {
+interface WorkspaceDependencies {
+  services: Services;
+  deviceId: string;
+  sessionApi: SessionApi;
+}
+
+function getLogbookDatabaseName(userId: string): string {
+  return `logbook-${userId}`;
+}
+
+export function openWorkspace({ services, deviceId, sessionApi }: WorkspaceDependencies, user: SessionUser): Workspace {
   const logbook = openLogbook({
-    database: services.databases.openDatabase(`logbook-${user.id}`, 'default'),
+    database: services.databases.openDatabase(getLogbookDatabaseName(user.id), 'default'),
     clock: services.clock,
     createId: services.createId,
     device: { id: deviceId, name: services.device.name },
   });
-  return { user, logbook };
+  return { user, logbook, api: sessionApi.createClient(), syncEngine: createSyncEngine(services, sessionApi, logbook) };
+}
+
+/** Stops everything that runs for the user. The data stays. */
+export async function closeWorkspace({ syncEngine }: Workspace): Promise<void> {
+  await syncEngine.stop();
+}
+
+/** Deletes all local data of a user whose workspace is closed. May be repeated. */
+export async function deleteWorkspaceData(services: Services, userId: string): Promise<void> {
+  services.databases.deleteDatabase(getLogbookDatabaseName(userId), 'default');
+  services.files.deleteExportFiles();
 }

@@ -7,6 +7,7 @@ import type { DeviceInfo } from './device';
 import type { HapticsService } from './haptics';
 import type { NotificationService } from './notifications';
 import type { FileService } from './files';
+import type { NetworkService } from './network';
 import type { PrintService } from './print';
 import type { SecureStoreService } from './secureStore';
 
@@ -25,5 +26,6 @@ export interface Services {
   notifications: NotificationService;
   files: FileService;
   print: PrintService;
+  network: NetworkService;
   secureStore: SecureStoreService;
 }
