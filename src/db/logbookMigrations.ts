@@ -102,6 +102,10 @@ CREATE TABLE trips (
 CREATE INDEX trips_by_date ON trips (local_date, start_at);
 CREATE INDEX trips_by_vehicle ON trips (vehicle_id, start_at);
 CREATE INDEX trips_by_status ON trips (status, origin);
+-- Holds every column that the list filters by, so that a search without a match reads no table row.
+CREATE INDEX trips_for_filters ON trips (
+  local_date, status, category, vehicle_id, company_id, partner_id, start_lat, start_lon, end_lat, end_lon, search_key
+);
 CREATE INDEX trips_by_duration ON trips (end_at - start_at);
 CREATE INDEX reviewed_trips_by_time ON trips (start_at, start_lat, start_lon, end_lat, end_lon, status)
   WHERE status IN ('reviewed', 'finalised');

@@ -1,6 +1,6 @@
 import countBy from 'lodash/countBy';
 import type { Logbook } from './logbook';
-import { findOverlappingTrips } from './overlaps';
+import { hasOverlappingTrip } from './overlaps';
 import { selectTripSummaries, type TripSummary } from './tripSummaries';
 
 export type FinaliseWarning = 'missingAddress' | 'overlap';
@@ -9,7 +9,7 @@ export type FinaliseWarning = 'missingAddress' | 'overlap';
 export function findFinaliseWarnings(logbook: Logbook, trip: TripSummary): FinaliseWarning[] {
   const warnings: FinaliseWarning[] = [];
   if (trip.startAddress === '' || trip.endAddress === '') warnings.push('missingAddress');
-  if (findOverlappingTrips(logbook, trip).length > 0) warnings.push('overlap');
+  if (hasOverlappingTrip(logbook, trip)) warnings.push('overlap');
   return warnings;
 }
 

@@ -15,7 +15,7 @@ export function findNextReminderTime({ database, clock }: Logbook): number | nul
   const now = clock.getTime();
   const lastRemindedDate = getLocalDate(now - REMINDER_DELAY_MS, clock.getUtcOffsetMinutes(now));
   const [draft] = database.queryRows<{ date: string }>(
-    `SELECT local_date AS date FROM trips INDEXED BY trips_by_date
+    `SELECT local_date AS date FROM trips INDEXED BY trips_for_filters
      WHERE local_date > ? AND status = 'draft' ORDER BY local_date LIMIT 1`,
     [lastRemindedDate],
   );

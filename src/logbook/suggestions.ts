@@ -2,7 +2,7 @@ import { findReviewViolations, type Trip, type TripCategory } from '../domain/tr
 import type { Logbook } from './logbook';
 import { findTripDefaults } from './preferences';
 import { findPlainRecord } from './records';
-import { findOutboundTrip, findSimilarTrip, type SimilarityReason } from './similarTrips';
+import { findOutboundTrip, findSimilarTrip, type ComparedTrip, type SimilarityReason } from './similarTrips';
 import { hasUncommittedFields, type TripSummary } from './tripSummaries';
 
 export type TripClassification = Pick<Trip, 'category' | 'purpose' | 'partnerId' | 'companyId'>;
@@ -20,7 +20,7 @@ export interface Suggestion extends TripClassification {
 /** Fills the empty fields of `trip` from `source`. Returns undefined if they disagree or the result is incomplete. */
 function buildSuggestion(
   logbook: Logbook,
-  trip: TripSummary,
+  trip: TripClassification,
   source: TripClassification,
   reason: Suggestion['reason'],
 ): Suggestion | undefined {
@@ -52,7 +52,7 @@ function buildSuggestion(
   };
 }
 
-function suggestFromHistory(logbook: Logbook, trip: TripSummary): Suggestion | undefined {
+function suggestFromHistory(logbook: Logbook, trip: ComparedTrip): Suggestion | undefined {
   const match = findSimilarTrip(logbook, trip);
   return match && buildSuggestion(logbook, trip, match.source, match.reason);
 }

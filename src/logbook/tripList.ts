@@ -2,7 +2,7 @@ import { getLocalDate } from '../domain/localTime';
 import type { LocalDate } from '../domain/records';
 import type { Logbook } from './logbook';
 import { hasUnsentTripChange } from './outbox';
-import { findOverlappingTrips } from './overlaps';
+import { hasOverlappingTrip } from './overlaps';
 import { findPlainRecord } from './records';
 import { findSuggestion, type Suggestion } from './suggestions';
 import { buildFilterCondition, type TripFilter } from './tripFilter';
@@ -27,7 +27,7 @@ export function listTripDays(logbook: Logbook, filter: TripFilter, dayCount: num
   const rows = logbook.database.queryRows<{ date: LocalDate; legalKmTenths: number; tripIds: string }>(
     `SELECT local_date AS date, SUM(legal_km_tenths) AS legalKmTenths,
             json_group_array(id ORDER BY start_at DESC, id) AS tripIds
-     FROM trips INDEXED BY trips_by_date WHERE ${sql}
+     FROM trips INDEXED BY trips_for_filters WHERE ${sql}
      GROUP BY local_date ORDER BY local_date DESC LIMIT ?`,
     [...parameters, dayCount],
   );
@@ -40,9 +40,21 @@ export interface TripListEntry {
   date: LocalDate;
   partnerName: string;
   suggestion: Suggestion | undefined;
+  isManual: boolean;
   hasOverlap: boolean;
   hasUnsentChange: boolean;
   hasUncommittedFields: boolean;
+}
+
+function getPartnerName(logbook: Logbook, { status, partnerId, finalisedPartnerName }: TripSummary): string {
+  if (status === 'finalised' || partnerId === null) return finalisedPartnerName;
+  return findPlainRecord(logbook, 'partners', partnerId)?.name ?? '';
+}
+
+/** Equals `isManualTrip`, without loading the route. */
+function isEnteredByHand(logbook: Logbook, { id, origin }: TripSummary): boolean {
+  if (origin !== 'derived') return origin === 'manual';
+  return logbook.database.queryRows("SELECT 1 FROM trips WHERE id = ? AND simplified_route = ''", [id]).length > 0;
 }
 
 export function findTripListEntry(logbook: Logbook, tripId: string): TripListEntry | undefined {
@@ -51,9 +63,10 @@ export function findTripListEntry(logbook: Logbook, tripId: string): TripListEnt
   return {
     trip,
     date: getLocalDate(trip.startAt, trip.startUtcOffsetMinutes),
-    partnerName: trip.finalisedPartnerName || (findPlainRecord(logbook, 'partners', trip.partnerId ?? '')?.name ?? ''),
+    partnerName: getPartnerName(logbook, trip),
     suggestion: findSuggestion(logbook, trip),
-    hasOverlap: findOverlappingTrips(logbook, trip).length > 0,
+    isManual: isEnteredByHand(logbook, trip),
+    hasOverlap: hasOverlappingTrip(logbook, trip),
     hasUnsentChange: hasUnsentTripChange(logbook, trip.id),
     hasUncommittedFields: hasUncommittedFields(logbook, trip.id),
   };
