@@ -1,4 +1,5 @@
-export type ProductId = 'premium_monthly' | 'premium_yearly';
+export const PRODUCT_IDS = ['premium_monthly', 'premium_yearly'] as const;
+export type ProductId = (typeof PRODUCT_IDS)[number];
 
 export interface Product {
   id: ProductId;
