@@ -14,9 +14,12 @@ test.each([
   expect(extractSignInCode(input)).toBe(expectedCode);
 });
 
-test.each([' Lena@Example.com ', 'lena+fahrten@example.co.uk', 'jörg@müller.example'])('%j is a valid address', (input) => {
-  expect(findEmailError(normaliseEmail(input))).toBeNull();
-});
+test.each([' Lena@Example.com ', 'lena+fahrten@example.co.uk', 'jörg@müller.example'])(
+  '%j is a valid address',
+  (input) => {
+    expect(findEmailError(normaliseEmail(input))).toBeNull();
+  },
+);
 
 test.each([
   ['  ', 'emailRequired'],
@@ -31,7 +34,10 @@ test.each([
 test.each([
   [new ApiError('rejected', '', { status: 400, code: 'invalid_code', field: 'code' }), { code: 'wrongCode' }],
   [new ApiError('rejected', '', { status: 400, code: 'invalid_request', field: 'email' }), { code: 'invalidEmail' }],
-  [new ApiError('rejected', '', { status: 429, retryAfterSeconds: 900 }), { code: 'tooManyAttempts', retryAfterSeconds: 900 }],
+  [
+    new ApiError('rejected', '', { status: 429, retryAfterSeconds: 900 }),
+    { code: 'tooManyAttempts', retryAfterSeconds: 900 },
+  ],
   [new ApiError('rejected', '', { status: 429 }), { code: 'tooManyAttempts', retryAfterSeconds: 60 }],
   [new ApiError('offline', ''), { code: 'offline' }],
   [new ApiError('timeout', ''), { code: 'failed' }],

@@ -1,8 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/apiClient';
 import { hasApiErrorCode } from '../api/apiError';
-import { getEntitlement, storeAccountPlan } from '../logbook/entitlement';
+import { getEntitlement } from '../logbook/entitlement';
 import type { Logbook } from '../logbook/logbook';
+import { storeAccount } from '../logbook/pulledRecords';
 import type { BillingService, Product, ProductId, Purchase } from '../services/billing';
 import { findPendingPurchase, storePendingPurchase } from './pendingPurchase';
 
@@ -77,8 +78,7 @@ export function createSubscriptionManager(
   /** Returns false if the server rejects the receipt. Rejects if it gives no verdict. */
   async function redeemReceipt({ productId, receipt }: Purchase): Promise<boolean> {
     try {
-      const { freeTripsUsed, premiumUntil } = await api.redeemReceipt({ productId, receipt });
-      storeAccountPlan(logbook, { freeTripsUsed, premiumUntil: premiumUntil ? Date.parse(premiumUntil) : null });
+      storeAccount(logbook, await api.redeemReceipt({ productId, receipt }));
       answeredReceipts.add(receipt);
       return true;
     } catch (error) {

@@ -1,5 +1,6 @@
 import type { SessionApi } from '../account/sessionApi';
 import type { SessionUser } from '../account/sessionStore';
+import { createSubscriptionManager, type SubscriptionManager } from '../account/subscriptionManager';
 import type { ApiClient } from '../api/apiClient';
 import { openLogbook, type Logbook } from '../logbook/logbook';
 import type { Services } from '../services/services';
@@ -12,6 +13,7 @@ export interface Workspace {
   /** Sends requests with this user's token only. */
   api: ApiClient;
   syncEngine: SyncEngine;
+  subscription: SubscriptionManager;
 }
 
 interface WorkspaceDependencies {
@@ -31,7 +33,14 @@ export function openWorkspace({ services, deviceId, sessionApi }: WorkspaceDepen
     createId: services.createId,
     device: { id: deviceId, name: services.device.name },
   });
-  return { user, logbook, api: sessionApi.createClient(), syncEngine: createSyncEngine(services, sessionApi, logbook) };
+  const api = sessionApi.createClient();
+  const syncEngine = createSyncEngine(services, sessionApi, logbook);
+  const subscription = createSubscriptionManager(services.billing, api, logbook);
+  // A completed sync shows that the server is reachable and that the stored plan is current.
+  syncEngine.statusStore.subscribe((status, previousStatus) => {
+    if (status.lastSyncedAt !== previousStatus.lastSyncedAt) void subscription.redeemOutstandingPurchase();
+  });
+  return { user, logbook, api, syncEngine, subscription };
 }
 
 /** Stops everything that runs for the user. The data stays. */
