@@ -9,6 +9,9 @@ const createScreenProject = (platform) => ({
   ],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/emptyModule.js',
+    // The fake network sends real requests, for which it needs the Node builds.
+    '^axios$': require.resolve('axios'),
+    '^ws$': require.resolve('ws'),
     // The CommonJS build of this component logs a worklet warning.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -4,23 +4,22 @@ import type { Runtime } from '../runtime/runtime';
 import type { Workspace } from '../runtime/workspace';
 
 /**
- * Returns the signed-in user's workspace to the component that provides it to the screens. Sync runs while that
- * component is mounted and the session is valid, and the user's database is not deleted before the screens unmount.
+ * Returns the workspace of a valid session, for the component that provides it to the screens. Sync runs for as long
+ * as it is provided, and its database is not deleted before those screens have unmounted.
  */
 export function useSessionWorkspace(runtime: Runtime): Workspace | null {
   const { isExpired } = useStore(runtime.sessionStore);
-  const workspace = runtime.getWorkspace();
-
-  useEffect(
-    () => (workspace ? runtime.getMountCounter(workspace.user.id).registerMount() : undefined),
-    [runtime, workspace],
-  );
+  const workspace = isExpired ? null : runtime.getWorkspace();
 
   useEffect(() => {
-    if (!workspace || isExpired) return undefined;
+    if (!workspace) return undefined;
+    const unregisterMount = runtime.getMountCounter(workspace.user.id).registerMount();
     workspace.syncEngine.start();
-    return () => void workspace.syncEngine.stop();
-  }, [workspace, isExpired]);
+    return () => {
+      void workspace.syncEngine.stop();
+      unregisterMount();
+    };
+  }, [runtime, workspace]);
 
   return workspace;
 }

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useRuntime, WorkspaceContext } from '../hooks/useRuntime';
+import { useSessionWorkspace } from '../hooks/useSessionWorkspace';
 import { useTheme } from '../hooks/useTheme';
 import { SignedInNavigator, SignedOutNavigator } from './StackNavigators';
 
@@ -16,10 +16,8 @@ function useNavigationTheme() {
 
 /** Shows Sign-in while nobody is signed in or the session has expired, and otherwise the user's screens. */
 export function RootNavigator() {
-  const runtime = useRuntime();
   const theme = useNavigationTheme();
-  const { isExpired } = useStore(runtime.sessionStore);
-  const workspace = isExpired ? null : runtime.getWorkspace();
+  const workspace = useSessionWorkspace(useRuntime());
 
   return (
     <WorkspaceContext value={workspace}>
