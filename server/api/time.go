@@ -65,6 +65,9 @@ func ParseDate(text string) (Date, error) {
 	return Date{value}, err
 }
 
+// Time returns the start of the day in UTC.
+func (d Date) Time() time.Time { return d.midnightUTC }
+
 // MarshalText implements encoding.TextMarshaler.
 func (d Date) MarshalText() ([]byte, error) { return []byte(d.midnightUTC.Format(time.DateOnly)), nil }
 

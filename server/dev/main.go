@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"net"
 	"os"
@@ -32,7 +33,7 @@ func main() {
 	}
 }
 
-func runDevServer() error {
+func runDevServer() (err error) {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 	settings, err := env.ParseAs[settings]()
@@ -55,13 +56,15 @@ func runDevServer() error {
 
 	dependencies := fakes.NewDependencies(db, os.Stdout)
 	if settings.RedisURL != "" {
-		redis, err := jobs.ConnectRedis(ctx, settings.RedisURL)
-		if err != nil {
-			return err
+		redis, connectErr := jobs.ConnectRedis(ctx, settings.RedisURL)
+		if connectErr != nil {
+			return connectErr
 		}
 		defer redis.Close()
 		// The fake mailer keeps codes in memory, so no other dev server on this Redis may take this one's jobs.
-		dependencies.JobRunner = jobs.NewRedisRunner(redis, "wegbuch-dev-"+uuid.NewString(), dependencies.Logger)
+		queueName := "wegbuch-dev-" + uuid.NewString()
+		defer func() { err = errors.Join(err, localdb.DeleteQueue(redis, queueName)) }()
+		dependencies.JobRunner = jobs.NewRedisRunner(redis, queueName, dependencies.Logger)
 	}
 
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(settings.Host, settings.Port))

@@ -15,8 +15,8 @@ import (
 	"wegbuch/server/internal/httpapi"
 )
 
-// signingKey is constant, so that sessions survive a restart.
-const signingKey = "wegbuch-development-signing-key-not-secret"
+// signingKey is constant, so that sessions survive a restart, and too short for production to accept.
+const signingKey = "development-only"
 
 // NewDependencies returns a server configuration that needs only PostgreSQL. Codes and warnings are printed to output.
 func NewDependencies(db *database.Database, output io.Writer) app.Dependencies {

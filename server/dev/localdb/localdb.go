@@ -1,4 +1,4 @@
-// Package localdb creates databases for development, tests and benchmarks.
+// Package localdb manages the databases and job queues of development, tests and benchmarks.
 package localdb
 
 import (

@@ -40,6 +40,7 @@ type Dependencies struct {
 
 // Serve answers requests on listener until ctx is done. It then finishes the running requests and jobs, and returns.
 func Serve(ctx context.Context, listener net.Listener, dependencies Dependencies) error {
+	defer listener.Close()
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 	services := newServices(dependencies)

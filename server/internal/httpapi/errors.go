@@ -82,8 +82,8 @@ func classifyFiberError(err *fiber.Error) *apierror.Error {
 		return errBodyLimit
 	case fiber.StatusNotFound, fiber.StatusMethodNotAllowed, fiber.StatusNotImplemented:
 		return errUnknownRoute
-	case fiber.StatusRequestTimeout:
-		// A stalled upload is no fault of its content, so the client must retry it.
+	case fiber.StatusRequestTimeout, fiber.StatusBadGateway:
+		// The upload stalled or broke off. A 4xx would tell the client not to retry it.
 		return errUnavailable
 	}
 	if err.Code >= fiber.StatusInternalServerError {

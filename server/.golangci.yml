@@ -1,0 +1,34 @@
+version: '2'
+linters:
+  default: standard
+  enable:
+    - bodyclose
+    - depguard
+    - errorlint
+    - gocritic
+    - gosec
+    - nilerr
+    - noctx
+    - revive
+    - rowserrcheck
+    - sloglint
+    - sqlclosecheck
+    - testifylint
+    - unconvert
+    - unparam
+    - usestdlibvars
+  settings:
+    depguard:
+      rules:
+        production:
+          files: ['**/server/api/**', '**/server/cmd/**', '**/server/internal/**', '**/server/migrations/**']
+          deny:
+            - pkg: wegbuch/server/dev
+              desc: The production server must build without dev/.
+  exclusions:
+    presets: [std-error-handling]
+formatters:
+  enable: [gofmt, goimports]
+  settings:
+    goimports:
+      local-prefixes: [wegbuch/server]
