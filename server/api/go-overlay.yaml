@@ -22,7 +22,7 @@ actions:
       x-oapi-codegen-extra-tags: { validate: 'min=1,unique=ID' }
   - target: $.components.schemas.RatePeriod.properties.id
     update:
-      x-oapi-codegen-extra-tags: { validate: 'eq=initial|datetime=2006-01-02' }
+      x-oapi-codegen-extra-tags: { validate: rate_period_id }
   - target: $.components.schemas.Account.properties.collectionRevisions
     update:
       x-oapi-codegen-extra-tags: { gorm: embedded }

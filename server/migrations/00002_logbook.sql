@@ -1,5 +1,8 @@
 -- Clients choose record IDs, so every key includes user_id. The composite foreign keys make it impossible to refer to
 -- another user's record. Their names are the API fields that an `unknown_reference` error reports.
+--
+-- Every revision is positive. The predicate on the revision indexes only reserves them for queries that repeat it.
+-- Without it, a plan cached while a table is small uses them for lookups by ID, and reads all of a user's rows.
 
 -- +goose Up
 CREATE TABLE vehicles (
@@ -12,9 +15,9 @@ CREATE TABLE vehicles (
     archived             boolean NOT NULL,
     updated_at           timestamptz NOT NULL,
     revision             bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON vehicles (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE companies (
     user_id             uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -31,9 +34,9 @@ CREATE TABLE companies (
     archived            boolean NOT NULL,
     updated_at          timestamptz NOT NULL,
     revision            bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON companies (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE partners (
     user_id         uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -43,9 +46,9 @@ CREATE TABLE partners (
     archived        boolean NOT NULL,
     updated_at      timestamptz NOT NULL,
     revision        bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON partners (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE rate_periods (
     user_id                   uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -55,9 +58,9 @@ CREATE TABLE rate_periods (
     deleted                   boolean NOT NULL,
     updated_at                timestamptz NOT NULL,
     revision                  bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON rate_periods (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE saved_locations (
     user_id       uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -71,9 +74,9 @@ CREATE TABLE saved_locations (
     deleted       boolean NOT NULL,
     updated_at    timestamptz NOT NULL,
     revision      bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON saved_locations (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE odometer_readings (
     user_id     uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -85,9 +88,9 @@ CREATE TABLE odometer_readings (
     updated_at  timestamptz NOT NULL,
     revision    bigint NOT NULL,
     PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision),
     CONSTRAINT "vehicleId" FOREIGN KEY (user_id, vehicle_id) REFERENCES vehicles
 );
+CREATE UNIQUE INDEX ON odometer_readings (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE trips (
     user_id                  uuid NOT NULL REFERENCES users ON DELETE CASCADE,
@@ -121,20 +124,20 @@ CREATE TABLE trips (
     revision                 bigint NOT NULL,
     writer_session_id        uuid NOT NULL, -- No foreign key: the session may be revoked later.
     PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision),
     CONSTRAINT "vehicleId" FOREIGN KEY (user_id, vehicle_id) REFERENCES vehicles,
     CONSTRAINT "companyId" FOREIGN KEY (user_id, company_id) REFERENCES companies,
     CONSTRAINT "partnerId" FOREIGN KEY (user_id, partner_id) REFERENCES partners
 );
+CREATE UNIQUE INDEX ON trips (user_id, revision) WHERE revision > 0;
 
 CREATE TABLE trip_tombstones (
     user_id  uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     id       uuid NOT NULL,
     origin   text NOT NULL,
     revision bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON trip_tombstones (user_id, revision) WHERE revision > 0;
 
 -- Every trip that a user has or had. An ID is in exactly one of the two tables.
 CREATE VIEW known_trips AS
@@ -154,9 +157,9 @@ CREATE TABLE change_log_entries (
     device_id   uuid NOT NULL,
     device_name text NOT NULL,
     revision    bigint NOT NULL,
-    PRIMARY KEY (user_id, id),
-    UNIQUE (user_id, revision)
+    PRIMARY KEY (user_id, id)
 );
+CREATE UNIQUE INDEX ON change_log_entries (user_id, revision) WHERE revision > 0;
 
 -- +goose Down
 DROP VIEW known_trips;

@@ -33,14 +33,14 @@ const accountQuery = `
 		(SELECT count(*) FROM known_trips WHERE user_id = users.id AND origin <> 'derived') AS free_trips_used,
 		coalesce(period.rate_business_cent_per_km, @defaultRate) AS rate_business_cent_per_km,
 		coalesce(period.rate_commute_cent_per_km, @defaultRate) AS rate_commute_cent_per_km,
-		(SELECT coalesce(max(revision), 0) FROM vehicles WHERE user_id = users.id) AS vehicles,
-		(SELECT coalesce(max(revision), 0) FROM companies WHERE user_id = users.id) AS companies,
-		(SELECT coalesce(max(revision), 0) FROM partners WHERE user_id = users.id) AS partners,
-		(SELECT coalesce(max(revision), 0) FROM rate_periods WHERE user_id = users.id) AS rate_periods,
-		(SELECT coalesce(max(revision), 0) FROM saved_locations WHERE user_id = users.id) AS saved_locations,
-		(SELECT coalesce(max(revision), 0) FROM odometer_readings WHERE user_id = users.id) AS odometer_readings,
-		(SELECT coalesce(max(revision), 0) FROM known_trips WHERE user_id = users.id) AS trips,
-		(SELECT coalesce(max(revision), 0) FROM change_log_entries WHERE user_id = users.id) AS change_log_entries
+		(SELECT coalesce(max(revision), 0) FROM vehicles WHERE user_id = users.id AND revision > 0) AS vehicles,
+		(SELECT coalesce(max(revision), 0) FROM companies WHERE user_id = users.id AND revision > 0) AS companies,
+		(SELECT coalesce(max(revision), 0) FROM partners WHERE user_id = users.id AND revision > 0) AS partners,
+		(SELECT coalesce(max(revision), 0) FROM rate_periods WHERE user_id = users.id AND revision > 0) AS rate_periods,
+		(SELECT coalesce(max(revision), 0) FROM saved_locations WHERE user_id = users.id AND revision > 0) AS saved_locations,
+		(SELECT coalesce(max(revision), 0) FROM odometer_readings WHERE user_id = users.id AND revision > 0) AS odometer_readings,
+		(SELECT coalesce(max(revision), 0) FROM known_trips WHERE user_id = users.id AND revision > 0) AS trips,
+		(SELECT coalesce(max(revision), 0) FROM change_log_entries WHERE user_id = users.id AND revision > 0) AS change_log_entries
 	FROM users
 	LEFT JOIN LATERAL (
 		SELECT * FROM rate_periods

@@ -7,6 +7,7 @@ import (
 	"strings"
 
 	"github.com/go-playground/validator/v10"
+	"github.com/samber/lo"
 
 	"wegbuch/server/api"
 	"wegbuch/server/internal/apierror"
@@ -14,12 +15,12 @@ import (
 
 // reasonByTag describes the rules that a schema cannot express. The struct tags are in api/go-overlay.yaml.
 var reasonByTag = map[string]string{
-	"min":                            "must not be empty",
-	"unique":                         "must not repeat an ID",
-	"eq=initial|datetime=2006-01-02": "must be `initial` or an existing date",
-	"after_start":                    "must not be less than its start value",
-	"classified":                     "must not be `unclassified` on a reviewed or finalised trip",
-	"required_for_business":          "is required on a reviewed or finalised business trip",
+	"min":                   "must not be empty",
+	"unique":                "must not repeat an ID",
+	"rate_period_id":        "must be `initial` or an existing date",
+	"after_start":           "must not be less than its start value",
+	"classified":            "must not be `unclassified` on a reviewed or finalised trip",
+	"required_for_business": "is required on a reviewed or finalised business trip",
 }
 
 var (
@@ -34,6 +35,7 @@ func newBodyValidator() *validator.Validate {
 		name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
 		return name
 	})
+	lo.Must0(validate.RegisterValidation("rate_period_id", isRatePeriodID))
 	validate.RegisterStructValidation(validateTrip, api.Trip{})
 	validate.RegisterStructValidation(validateTripSet, api.TripSet{})
 	return validate
@@ -56,6 +58,12 @@ func checkRecord[ID comparable](record any, recordID, pathID ID) error {
 		return apierror.NewInvalidField("id", "must equal the ID in the path")
 	}
 	return checkBodyRules(record)
+}
+
+func isRatePeriodID(level validator.FieldLevel) bool {
+	id := level.Field().String()
+	_, err := api.ParseDate(id)
+	return id == "initial" || err == nil
 }
 
 func validateTrip(level validator.StructLevel) {

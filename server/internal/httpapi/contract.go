@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"maps"
 	"mime"
@@ -98,8 +99,8 @@ func checkBodyEncoding(header http.Header, body []byte) error {
 		return apierror.NewInvalidField(fiber.HeaderContentType, "must be application/json")
 	case header.Get(fiber.HeaderContentEncoding) != "":
 		return apierror.NewInvalidField(fiber.HeaderContentEncoding, "is not supported")
-	case !utf8.Valid(body):
-		return apierror.NewInvalidField("body", "must be valid UTF-8")
+	case !utf8.Valid(body) || !json.Valid(body):
+		return apierror.NewInvalidField("body", "must be valid JSON in UTF-8")
 	default:
 		return nil
 	}

@@ -31,12 +31,12 @@ type pageEnd struct {
 	RemainingCount int
 }
 
+// In this file, `revision > 0` selects the partial index on the revision.
 const pageEndQuery = `
-	SELECT next_since, (SELECT count(*) FROM @table WHERE user_id = @userID AND revision > next_since) AS remaining_count
-	FROM (
-		SELECT coalesce(max(revision), @since) AS next_since
-		FROM (SELECT revision FROM @table WHERE user_id = @userID AND revision > @since ORDER BY revision LIMIT @limit) AS page
-	) AS page_end`
+	WITH owned AS NOT MATERIALIZED (SELECT revision FROM @table WHERE user_id = @userID AND revision > 0),
+		page AS (SELECT revision FROM owned WHERE revision > @since ORDER BY revision LIMIT @limit)
+	SELECT next_since, (SELECT count(*) FROM owned WHERE revision > next_since) AS remaining_count
+	FROM (SELECT coalesce(max(revision), @since) AS next_since FROM page) AS page_end`
 
 func (s *storage) findPageEnd(ctx context.Context, table string, request PageRequest) (pageEnd, error) {
 	var end pageEnd
@@ -52,7 +52,7 @@ func (s *storage) findPageEnd(ctx context.Context, table string, request PageReq
 func findPageRecords[Record any](ctx context.Context, s *storage, table string, request PageRequest, end pageEnd) ([]Record, error) {
 	records := []Record{}
 	err := s.db.WithContext(ctx).Table(table).
-		Where("user_id = ? AND revision > ? AND revision <= ?", request.UserID, request.Since, end.NextSince).
+		Where("user_id = ? AND revision > 0 AND revision > ? AND revision <= ?", request.UserID, request.Since, end.NextSince).
 		Order("revision").Find(&records).Error
 	if err != nil {
 		return nil, fmt.Errorf("read page of %s: %w", table, err)

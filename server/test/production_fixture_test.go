@@ -1,0 +1,79 @@
+package test
+
+import (
+	"context"
+	"io"
+	"net/http"
+	"os"
+	"path/filepath"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"wegbuch/server/api"
+	"wegbuch/server/dev/staging"
+	"wegbuch/server/internal/cli"
+)
+
+// production runs the commands of the production binary on PostgreSQL, Redis and an SMTP listener.
+type production struct {
+	*staging.Environment
+	t         *testing.T
+	anonymous client
+	logPath   string
+	stop      func() error
+}
+
+// prepareProduction returns an environment that is not yet migrated, for a parallel test.
+func prepareProduction(t *testing.T) *production {
+	t.Helper()
+	t.Parallel()
+	environment, err := staging.NewEnvironment(context.WithoutCancel(t.Context()))
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, environment.Close()) })
+	return &production{Environment: environment, t: t, anonymous: newClient(t, environment.BaseURL), logPath: filepath.Join(t.TempDir(), "log")}
+}
+
+func startProduction(t *testing.T) *production {
+	t.Helper()
+	p := prepareProduction(t)
+	p.migrateAndServe()
+	return p
+}
+
+func (p *production) runCommand(args ...string) error {
+	return cli.Run(p.t.Context(), args, p.Variables, io.Discard)
+}
+
+func (p *production) migrateAndServe() {
+	p.t.Helper()
+	require.NoError(p.t, p.runCommand("migrate"))
+	logFile, err := os.Create(p.logPath)
+	require.NoError(p.t, err)
+	p.stop = runInBackground(p.t, func(ctx context.Context) error {
+		defer logFile.Close()
+		return cli.Run(ctx, []string{"serve"}, p.Variables, logFile)
+	})
+	require.NoError(p.t, p.WaitUntilReady(p.t.Context()))
+}
+
+func (p *production) readLog() string {
+	p.t.Helper()
+	content, err := os.ReadFile(p.logPath)
+	require.NoError(p.t, err)
+	return string(content)
+}
+
+func (p *production) requestMail(request api.SignInCodeRequest) staging.Mail {
+	p.t.Helper()
+	p.anonymous.post("/auth/code", request).requireStatus(http.StatusNoContent)
+	mail, err := p.Inbox.ReceiveMail(p.t.Context())
+	require.NoError(p.t, err)
+	return mail
+}
+
+func (p *production) signIn(email string) (signedIn client, code string) {
+	p.t.Helper()
+	code = p.requestMail(api.SignInCodeRequest{Email: email}).FindCode()
+	return p.anonymous.withToken(decode[api.Session](p.anonymous.verifyCode(email, code)).Token), code
+}
