@@ -35,7 +35,6 @@ export const subscription: typeof english = {
   terms: 'Verlängert sich automatisch. Du kannst jederzeit in den Abo-Einstellungen deines Handys kündigen.',
   manageHint: 'Ein Abo, das du am Handy abgeschlossen hast, änderst oder kündigst du in dessen Abo-Einstellungen.',
   restore: 'Kauf wiederherstellen',
-  retry: 'Erneut versuchen',
   loadingProducts: 'Preise werden geladen',
   productsFailedTitle: 'Preise nicht geladen',
   productsFailedBody: 'Prüfe deine Verbindung und versuche es noch einmal.',

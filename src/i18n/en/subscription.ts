@@ -32,7 +32,6 @@ export const subscription = {
   terms: 'Renews automatically. You can cancel at any time in your phone’s subscription settings.',
   manageHint: 'If you subscribed on your phone, you can change or cancel the plan in its subscription settings.',
   restore: 'Restore purchase',
-  retry: 'Try again',
   loadingProducts: 'Loading prices',
   productsFailedTitle: 'Prices did not load',
   productsFailedBody: 'Check your connection and try again.',
