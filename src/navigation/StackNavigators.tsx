@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { useLogbookQuery } from '../hooks/useLogbookQuery';
+import { useIsRestored } from '../hooks/useSyncStatus';
 import type { Logbook } from '../logbook/logbook';
 import { findTripDefaults, getPreferences } from '../logbook/preferences';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { RestoreScreen } from '../screens/onboarding/RestoreScreen';
 import { SignInScreen } from '../screens/onboarding/SignInScreen';
 import { SetupScreen } from '../screens/records/SetupScreen';
 import { SignedInEffects } from './SignedInEffects';
@@ -12,9 +14,10 @@ import { STACK_SCREENS } from './stackScreens';
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
 
-const ONBOARDING_SCREENS = { PermissionsStep: PermissionsScreen, SetupStep: SetupScreen };
+const ONBOARDING_SCREENS = { RestoreStep: RestoreScreen, PermissionsStep: PermissionsScreen, SetupStep: SetupScreen };
 
-function findOnboardingStep(logbook: Logbook): keyof typeof ONBOARDING_SCREENS | undefined {
+function findOnboardingStep(logbook: Logbook, isRestored: boolean): keyof typeof ONBOARDING_SCREENS | undefined {
+  if (!isRestored) return 'RestoreStep';
   if (!getPreferences(logbook).hasSeenPermissions) return 'PermissionsStep';
   return findTripDefaults(logbook) ? undefined : 'SetupStep';
 }
@@ -29,7 +32,7 @@ export function SignedOutNavigator() {
 
 /** Registers only the first unfinished onboarding step, so that it cannot be skipped; after the last, all screens. */
 export function SignedInNavigator() {
-  const onboardingStep = useLogbookQuery(findOnboardingStep);
+  const onboardingStep = useLogbookQuery(findOnboardingStep, useIsRestored());
   const screens = onboardingStep ? { [onboardingStep]: ONBOARDING_SCREENS[onboardingStep] } : STACK_SCREENS;
 
   return (

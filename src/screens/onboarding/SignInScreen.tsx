@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import { useRuntime } from '../../hooks/useRuntime';
 import { CodeStep } from './signIn/CodeStep';
 import { EmailStep } from './signIn/EmailStep';
 import { SignInLayout } from './signIn/SignInLayout';
-import { useRuntime } from '../../hooks/useRuntime';
 
 export function SignInScreen() {
   const { sessionStore } = useRuntime();
