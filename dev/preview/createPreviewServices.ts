@@ -4,6 +4,7 @@ import sqlJsWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 import { systemClock } from '../../src/adapters/systemClock';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import { createSqlJsDatabases } from '../fakes/sqlJsDatabases';
+import { exposeControls } from './exposeControls';
 import { presentSharedFile } from './presentSharedFile';
 import { previewDateTimePicker } from './previewDateTimePicker';
 
@@ -28,11 +29,12 @@ export async function createPreviewServices(apiUrl: string): Promise<FakeService
   const sqlJs = await initSqlJs({ locateFile: () => Asset.fromModule(sqlJsWasm).uri });
   const snapshot: Partial<PreviewSnapshot> = JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}');
   const files = new Map(snapshot.databaseFiles?.map(([name, content]) => [name, decodeBytes(content)]));
+  const testOptions = window.wegbuchTestOptions;
   const services = createFakeServices({
-    apiUrl,
-    clock: systemClock,
+    apiUrl: testOptions?.apiUrl ?? apiUrl,
+    clock: { ...systemClock, getTime: () => Date.now() + (testOptions?.clockOffsetMs ?? 0) },
     databases: createSqlJsDatabases(sqlJs, files),
-    device: { languageCode: new Intl.Locale(navigator.language).language },
+    device: { languageCode: new Intl.Locale(navigator.language).language, ...testOptions?.device },
   });
   services.secureStore.items = new Map(snapshot.secureItems);
   services.files.onShare = presentSharedFile;
@@ -45,5 +47,6 @@ export async function createPreviewServices(apiUrl: string): Promise<FakeService
     };
     localStorage.setItem(STORAGE_KEY, JSON.stringify(nextSnapshot));
   });
+  exposeControls(services);
   return services;
 }
