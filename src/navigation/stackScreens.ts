@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { OdometerScreen } from '../screens/odometer/OdometerScreen';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
 import type { RootStackParamList, StackScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -10,6 +11,7 @@ export const STACK_SCREENS: { [Name in keyof RootStackParamList]?: ComponentType
   // Trips
 
   // Records
+  Odometer: OdometerScreen,
 
   // Settings
   Permissions: PermissionsScreen,

@@ -1,3 +1,30 @@
 import type { odometer as english } from '../en/odometer';
 
-export const odometer: typeof english = {};
+export const odometer: typeof english = {
+  title: 'Kilometerstand',
+  calculated: 'Laut Fahrtenbuch',
+  lastReading: 'Zuletzt abgeglichen am {{date}}',
+  noReading: 'Noch nicht abgeglichen',
+  readingLabel: 'Aktueller Tachostand',
+  readingHint: 'GPS kann Kilometer verpassen. Gleiche etwa monatlich ab.',
+  saveReading: 'Stand speichern',
+  readingSaved: 'Stand gespeichert',
+  matches: 'Stimmt mit deinem Fahrtenbuch überein.',
+  higher: '{{distance}} mehr als im Fahrtenbuch.',
+  lower: '{{distance}} weniger als im Fahrtenbuch.',
+  gaps: 'Abweichungen',
+  noGaps: 'Dein Fahrtenbuch ist lückenlos.',
+  missing: '{{distance}} zu wenig',
+  surplus: '{{distance}} zu viel',
+  aboveTolerance: 'Über 3 %',
+  withinTolerance: 'Im Rahmen',
+  gapValues: 'Fahrtenbuch {{expected}}, Tacho {{actual}}',
+  surplusHint: 'Suche nach einer doppelten Fahrt, einer Mitfahrt oder einem Tippfehler.',
+  addAsTrip: 'Als Fahrt nachtragen',
+  openTrip: 'Fahrt öffnen',
+  readings: 'Ablesungen',
+  showMore: 'Ältere Einträge anzeigen',
+  deleteReading: 'Ablesung {{distance}} löschen',
+  deleteTitle: 'Ablesung löschen?',
+  deleteMessage: 'Berechnete Kilometerstände berücksichtigen {{distance}} dann nicht mehr.',
+};
