@@ -1,14 +1,19 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { getLocalDate, getLocalTime } from './localTime';
-import { parseNumberInput } from './numberInput';
+import { parseNumberInput, type NumberInputRule } from './numberInput';
 import type { LocalDate } from './records';
 import { shortTextSchema, tripFormValuesSchema } from './tripForm';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
-export type ManualTripFormError = 'inFuture' | 'skippedTime' | 'beforeArrival' | 'tooShort';
+const errorSchema = z.enum(['inFuture', 'skippedTime', 'beforeArrival', 'tooShort']);
+export type ManualTripFormError = z.infer<typeof errorSchema>;
+
+export function isManualTripFormError(message: string): message is ManualTripFormError {
+  return errorSchema.safeParse(message).success;
+}
 
 interface WallClock {
   getTime(): number;
@@ -17,8 +22,10 @@ interface WallClock {
 
 const addressSchema = shortTextSchema.pipe(z.string().min(1, 'required'));
 
+export const TRIP_KM_RULE: NumberInputRule = { maxDecimals: 1, maxValue: LIMITS.tripKm };
+
 const kmSchema = z.string().transform((text, context) => {
-  const result = parseNumberInput(text, { maxDecimals: 1, maxValue: LIMITS.tripKm });
+  const result = parseNumberInput(text, TRIP_KM_RULE);
   if (result.error === undefined && result.value) return result.value;
   context.addIssue(result.error ?? (result.value === null ? 'required' : 'tooShort'));
   return z.NEVER;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { parseNumberInput, type NumberInputError } from './numberInput';
+import { parseNumberInput, type NumberInputError, type NumberInputRule } from './numberInput';
 import { normaliseText } from './text';
 import type { TripViolation } from './trip';
 
@@ -35,8 +35,10 @@ function createTextSchema(maxLength: number) {
 export const shortTextSchema = createTextSchema(LIMITS.shortTextLength);
 const notesSchema = createTextSchema(LIMITS.notesLength);
 
+export const ODOMETER_RULE: NumberInputRule = { maxDecimals: 0, maxValue: LIMITS.odometerKm };
+
 const odometerSchema = z.string().transform((text, context) => {
-  const result = parseNumberInput(text, { maxDecimals: 0, maxValue: LIMITS.odometerKm });
+  const result = parseNumberInput(text, ODOMETER_RULE);
   if (result.error === undefined) return result.value;
   context.addIssue(result.error);
   return z.NEVER;

@@ -134,7 +134,7 @@ test('text typed into a trip that another device has finalised is logged as not 
 test('an appended note leaves the Draft', async () => {
   const { logbook, trip } = await createTrip({ status: 'finalised', category: 'private' });
   writeDraft(logbook, trip.id, { appendedNote: 'Parking' });
-  commitAppendedNote(logbook, trip.id, 'Parking');
+  commitAppendedNote(logbook, trip.id, { appendedNote: 'Parking' });
 
   expect(readDraft(logbook, trip.id)).toEqual({});
 });

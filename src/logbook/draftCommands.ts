@@ -14,10 +14,10 @@ import {
   type TripFormErrors,
   type TripFormValues,
 } from '../domain/tripForm';
-import { appendChangeLogEntry } from './changeLog';
 import { readDraft, writeDraft } from './draftStore';
 import { LogbookError } from './errors';
 import { commitChange, type Logbook } from './logbook';
+import { logNotApplied } from './notAppliedEntries';
 import { findOrCreatePartner, findPartnerByName } from './partners';
 import { findPlainRecord } from './records';
 import { appendTripNote, editTrip } from './tripCommands';
@@ -94,24 +94,21 @@ function selectValidEdit(trip: Trip, edit: TripEdit): TripEdit {
   return validEdit;
 }
 
-/** Logs the typed text of `draft` as not applied, because another device has finalised `trip`. */
+/** Logs the typed text of `draft` as not applied, because another device has finalised or deleted `trip`. */
 export function logUnappliedText(logbook: Logbook, trip: Trip, draft: Draft): void {
   const storedValues = getTripFormValues(logbook, trip);
   for (const formField of Object.keys(TYPED_FIELD_LOG_NAMES) as (keyof typeof TYPED_FIELD_LOG_NAMES)[]) {
     const oldValue = storedValues[formField];
     const typedText = normaliseText(draft[formField] ?? '');
     if (typedText === oldValue) continue;
+    const field = TYPED_FIELD_LOG_NAMES[formField];
     // A Draft may exceed the length limit of an entry.
-    for (const characters of chunk([...typedText], LIMITS.notesLength)) {
-      const field = TYPED_FIELD_LOG_NAMES[formField];
-      appendChangeLogEntry(logbook, {
-        tripId: trip.id,
-        field,
-        oldValue,
-        newValue: characters.join(''),
-        applied: false,
-      });
-    }
+    const newValues = chunk([...typedText], LIMITS.notesLength).map((characters) => characters.join(''));
+    logNotApplied(
+      logbook,
+      trip.id,
+      newValues.map((newValue) => ({ field, oldValue, newValue })),
+    );
   }
 }
 
@@ -162,10 +159,11 @@ export function commitWholeDraft(logbook: Logbook, tripId: string): Trip {
   return getTrip(logbook, tripId);
 }
 
-/** Appends `note` to a finalised trip and removes it from the Draft. */
-export function commitAppendedNote(logbook: Logbook, tripId: string, note: string): void {
-  commitChange(logbook, () => {
-    appendTripNote(logbook, tripId, note);
-    writeDraft(logbook, tripId, omit(readDraft(logbook, tripId), 'appendedNote'));
+/** Appends the `appendedNote` of `draft` to a finalised trip, and commits the rest of `draft`. */
+export function commitAppendedNote(logbook: Logbook, tripId: string, draft: Draft): DraftCommitResult {
+  return commitChange(logbook, () => {
+    appendTripNote(logbook, tripId, draft.appendedNote ?? '');
+    writeDraft(logbook, tripId, {});
+    return commitDraft(logbook, tripId, omit(draft, 'appendedNote'));
   });
 }

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { FieldFrame } from '../../components/FieldFrame';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { CATEGORY_ICONS } from '../../constants/icons';
+import type { TripCategory } from '../../domain/trip';
+
+const CATEGORIES = ['business', 'commute', 'private'] as const;
+
+interface CategoryControlProps {
+  value: TripCategory;
+  onChange(category: (typeof CATEGORIES)[number]): void;
+  error?: string;
+  readOnly?: boolean;
+}
+
+export function CategoryControl({ value, onChange, error, readOnly }: CategoryControlProps) {
+  const { t } = useTranslation();
+  const label = t('common.tripField.category');
+  return (
+    <FieldFrame label={label} hideLabel error={error}>
+      <SegmentedControl
+        label={label}
+        options={CATEGORIES.map((category) => ({
+          value: category,
+          label: t(`common.category.${category}`),
+          icon: CATEGORY_ICONS[category],
+        }))}
+        value={value === 'unclassified' ? undefined : value}
+        onChange={onChange}
+        readOnly={readOnly}
+        hasError={error !== undefined}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,49 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { getLocalTime } from '../../domain/localTime';
+import { isManualTrip, type Trip } from '../../domain/trip';
+import { useLogbookQuery } from '../../hooks/useLogbookQuery';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { hasUnsentTripChange } from '../../logbook/outbox';
+import { findOverlappingTrips } from '../../logbook/overlaps';
+import { getTripSyncState } from '../../sync/syncStatus';
+
+export function TripNotices({ trip }: { trip: Trip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const syncStatus = useSyncStatus();
+  const syncState = getTripSyncState(useLogbookQuery(hasUnsentTripChange, trip.id), syncStatus);
+  const [overlappingTrip] = useLogbookQuery(findOverlappingTrips, trip);
+
+  return (
+    <>
+      {trip.status === 'recording' && <Notice icon="radio-button-on" message={t('tripDetail.notices.recording')} />}
+      {trip.status === 'finalised' && (
+        <Notice tone="success" icon="lock-closed" message={t('tripDetail.notices.finalised')} />
+      )}
+      {syncState === 'error' && (
+        <Notice
+          tone="danger"
+          icon="cloud-offline"
+          title={t('tripDetail.notices.syncError')}
+          message={t(syncStatus.isOnline ? 'tripDetail.notices.syncFailed' : 'tripDetail.notices.syncOffline')}
+        />
+      )}
+      {overlappingTrip && (
+        <Notice
+          tone="warning"
+          message={t('tripDetail.notices.overlap', {
+            startTime: getLocalTime(overlappingTrip.startAt, overlappingTrip.startUtcOffsetMinutes),
+            endTime: getLocalTime(overlappingTrip.endAt, overlappingTrip.endUtcOffsetMinutes),
+          })}
+          action={{
+            label: t('tripDetail.notices.showOverlap'),
+            onPress: () => navigation.dispatch(StackActions.push('TripDetail', { tripId: overlappingTrip.id })),
+          }}
+        />
+      )}
+      {isManualTrip(trip) && <Notice tone="neutral" icon="pencil" message={t('tripDetail.notices.manual')} />}
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { RouteTimeline } from '../../components/RouteTimeline';
+import { getLocalDate, getLocalTime } from '../../domain/localTime';
+import type { Trip } from '../../domain/trip';
+import { getTripEndLabel } from '../../domain/tripEnds';
+import { useFormat } from '../../hooks/useFormat';
+
+interface TripTimelineProps {
+  trip: Trip;
+  /** Replaces the address of that end. */
+  start?: string;
+  end?: string;
+}
+
+/** Both addresses of a trip with their times. An end on a later day also shows its weekday. */
+export function TripTimeline({ trip, start, end }: TripTimelineProps) {
+  const { t } = useTranslation();
+  const { formatWithPattern } = useFormat();
+  const endDate = getLocalDate(trip.endAt, trip.endUtcOffsetMinutes);
+  const endTime = getLocalTime(trip.endAt, trip.endUtcOffsetMinutes);
+  const endsOnStartDate = endDate === getLocalDate(trip.startAt, trip.startUtcOffsetMinutes);
+  return (
+    <RouteTimeline
+      start={start ?? (getTripEndLabel(trip, 'start', []) || t('tripDetail.addresses.missing'))}
+      end={end ?? (getTripEndLabel(trip, 'end', []) || t('tripDetail.addresses.missing'))}
+      startTime={getLocalTime(trip.startAt, trip.startUtcOffsetMinutes)}
+      endTime={endsOnStartDate ? endTime : `${formatWithPattern(endDate, 'EEE')} ${endTime}`}
+      numberOfLines={3}
+    />
+  );
+}
