@@ -57,6 +57,9 @@ export function App({ services }: { services: Services }) {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
+  // The receiving app may still read a shared file after the share sheet has closed, so it is kept until this launch.
+  useEffect(() => services.files.deleteExportFiles(), [services]);
+
   if (!isReady) return null;
   return (
     <GestureHandlerRootView>

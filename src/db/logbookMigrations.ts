@@ -136,6 +136,9 @@ CREATE TABLE drafts (
   saved_at INTEGER NOT NULL
 ) STRICT;
 
+-- The trips that were in a DATEV file shared from this device.
+CREATE TABLE datev_exported_trips (trip_id TEXT PRIMARY KEY) STRICT;
+
 CREATE TABLE outbox (
   sequence INTEGER PRIMARY KEY AUTOINCREMENT,
   collection TEXT NOT NULL,

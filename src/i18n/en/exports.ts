@@ -1,1 +1,76 @@
-export const exportsTexts = {};
+import { exportDocuments } from './exportDocuments';
+
+export const exportsTexts = {
+  ...exportDocuments,
+  format: 'Format',
+  formats: {
+    logbook: { title: 'PDF logbook', description: 'To read and share' },
+    csv: { title: 'CSV', description: 'For spreadsheets' },
+    datev: { title: 'DATEV', description: 'For your tax advisor' },
+    receipt: { title: 'Receipt PDF', description: 'For accounting tools' },
+  },
+  language: 'Language',
+  spreadsheetLanguage: 'Excel language',
+  languages: { de: 'German', en: 'English' },
+  csvDialects: { de: 'Semicolons and decimal comma: 23,8', en: 'Commas and decimal point: 23.8' },
+  finalisedOnly: 'Finalised only',
+  showPrivateDetails: 'Private addresses',
+  bookingCount_one: '{{count}} booking',
+  bookingCount_other: '{{count, number}} bookings',
+  businessTripCount_one: '{{count}} business trip',
+  businessTripCount_other: '{{count, number}} business trips',
+  leftOut: {
+    notFinalised_one: '{{count}} trip isn’t finalised and is left out.',
+    notFinalised_other: '{{count, number}} trips aren’t finalised and are left out.',
+    businessNotFinalised_one: '{{count}} business trip isn’t finalised and is left out.',
+    businessNotFinalised_other: '{{count, number}} business trips aren’t finalised and are left out.',
+    unclassified_one: '{{count}} trip is unclassified and is left out.',
+    unclassified_other: '{{count, number}} trips are unclassified and are left out.',
+    businessAsset_one:
+      '{{count}} trip is left out because its vehicle is a business asset. A flat rate would deduct its costs twice.',
+    businessAsset_other:
+      '{{count, number}} trips are left out because their vehicle is a business asset. A flat rate would deduct its costs twice.',
+    zeroAmount_one: '{{count}} trip is left out because its amount is zero.',
+    zeroAmount_other: '{{count, number}} trips are left out because their amount is zero.',
+    alreadyExported_one: '{{count}} trip from an earlier DATEV export is left out.',
+    alreadyExported_other: '{{count, number}} trips from earlier DATEV exports are left out.',
+  },
+  repeated_one: '{{count}} trip was already in a DATEV export from this phone. A second import books it twice.',
+  repeated_other:
+    '{{count, number}} trips were already in a DATEV export from this phone. A second import books them twice.',
+  leaveOut: 'Leave out',
+  include: 'Include',
+  blocked: {
+    title: 'DATEV export is blocked',
+    fields: {
+      expenseAccount: 'Expense account',
+      contraAccount: 'Contra account',
+      consultantNo: 'Consultant number',
+      clientNo: 'Client number',
+    },
+    missing: '{{fieldName}} is missing.',
+    invalid: '{{fieldName}} is not valid.',
+    lengthMismatch: '{{fieldName}} needs as many digits as the expense account, or one more.',
+    sameAsExpenseAccount: '{{fieldName}} must differ from the expense account.',
+  },
+  missingAddress: 'A receipt should show your address, and this company has none yet.',
+  editCompany: 'Edit company',
+  empty: {
+    title: 'Nothing to export',
+    trips: 'No trips match these settings. Try another period or company.',
+    business: 'No business trips match these settings. Try another period or company.',
+  },
+  create: 'Create and share',
+  steps: { creating: 'Creating the file…', sharing: 'Opening the share sheet…' },
+  reviewAdvice: 'Review the document before you pass it on. Wegbuch connects to no accounting account.',
+  errors: {
+    creating: 'The file could not be created. Check that your phone has free storage and try again.',
+    sharing: 'The share sheet could not be opened. Please try again.',
+  },
+  files: {
+    title: '{{fileCount}} DATEV files',
+    explanation: 'DATEV needs one file per fiscal year and calendar year. Your tax advisor needs all of them.',
+    share: 'Share file {{fileNumber}} of {{fileCount}}',
+    opened: 'Opened for sharing',
+  },
+};

@@ -1,1 +1,48 @@
-export const overview = {};
+export const overview = {
+  period: {
+    label: 'Period',
+    kinds: { month: 'Month', quarter: 'Quarter', year: 'Year', custom: 'Custom' },
+    previous: { month: 'Previous month', quarter: 'Previous quarter', year: 'Previous year' },
+    next: { month: 'Next month', quarter: 'Next quarter', year: 'Next year' },
+    quarterName: 'Q{{quarter}} {{year}}',
+    from: 'From',
+    to: 'To',
+  },
+  company: { label: 'Company', all: 'All companies', archived: 'Archived' },
+  expenses: 'Calculated expenses',
+  disclaimer: 'From your rates · Not a guaranteed refund',
+  distance: 'Distance',
+  trips: 'Trips',
+  tripCount_one: '{{count}} trip',
+  tripCount_other: '{{count, number}} trips',
+  show: 'Show',
+  unclassified_one: '{{count}} trip of {{km}} is still unclassified and not counted.',
+  unclassified_other: '{{count, number}} trips with {{km}} are still unclassified and not counted.',
+  businessAsset:
+    '{{name}} has been a business asset since {{date}}. Its actual costs are booked, so its trips count as kilometres but have no amount.',
+  byCategory: 'Kilometres by category',
+  byCompany: 'By company',
+  byVehicle: 'Business share by vehicle',
+  vehiclesOfAllCompanies: 'A vehicle’s share counts its trips for all companies.',
+  byPartner: 'By business partner',
+  showMorePartners: 'Show more partners',
+  commute: {
+    title: 'Commuting allowance',
+    basis_one: '{{count}} day · {{distance}} one way',
+    basis_other: '{{count, number}} days · {{distance}} one way',
+    proposal:
+      'Your commutes suggest {{distance}} one way. Confirm the distance to see the statutory allowance, which is the amount for your tax return.',
+    allowance: 'Statutory allowance',
+    calculated: 'At your rate',
+    advice:
+      'The statutory allowance belongs in your tax return. The calculated expenses above include the amount at your rate instead.',
+    confirm: 'Confirm {{distance}}',
+    change: 'Change distance',
+  },
+  empty: {
+    title: 'No trips in this period',
+    message: 'Choose another period or company. New trips appear here once they have a category.',
+    unclassifiedTitle: 'Nothing classified yet',
+    unclassifiedMessage: 'Give your trips a category to see their kilometres and expenses.',
+  },
+};

@@ -1,0 +1,90 @@
+import range from 'lodash/range';
+
+interface Column {
+  heading: string;
+  /** A text field is quoted even when empty; numbers, accounts and dates are never quoted. */
+  isText: boolean;
+}
+
+function createTextPairs(pairCount: number, kindHeading: string, contentHeading: string): Column[] {
+  return range(1, pairCount + 1).flatMap((pairNumber): Column[] => [
+    { heading: `${kindHeading} ${pairNumber}`, isText: true },
+    { heading: `${contentHeading} ${pairNumber}`, isText: true },
+  ]);
+}
+
+/** The 125 columns of a posting batch in format version 13. */
+export const DATEV_COLUMNS: Column[] = [
+  { heading: 'Umsatz (ohne Soll/Haben-Kz)', isText: false },
+  { heading: 'Soll/Haben-Kennzeichen', isText: true },
+  { heading: 'WKZ Umsatz', isText: true },
+  { heading: 'Kurs', isText: false },
+  { heading: 'Basis-Umsatz', isText: false },
+  { heading: 'WKZ Basis-Umsatz', isText: true },
+  { heading: 'Konto', isText: false },
+  { heading: 'Gegenkonto (ohne BU-Schlüssel)', isText: false },
+  { heading: 'BU-Schlüssel', isText: true },
+  { heading: 'Belegdatum', isText: false },
+  { heading: 'Belegfeld 1', isText: true },
+  { heading: 'Belegfeld 2', isText: true },
+  { heading: 'Skonto', isText: false },
+  { heading: 'Buchungstext', isText: true },
+  { heading: 'Postensperre', isText: false },
+  { heading: 'Diverse Adressnummer', isText: true },
+  { heading: 'Geschäftspartnerbank', isText: false },
+  { heading: 'Sachverhalt', isText: false },
+  { heading: 'Zinssperre', isText: false },
+  { heading: 'Beleglink', isText: true },
+  ...createTextPairs(8, 'Beleginfo - Art', 'Beleginfo - Inhalt'),
+  { heading: 'KOST1 - Kostenstelle', isText: true },
+  { heading: 'KOST2 - Kostenstelle', isText: true },
+  { heading: 'Kost-Menge', isText: false },
+  { heading: 'EU-Land u. UStID (Bestimmung)', isText: true },
+  { heading: 'EU-Steuersatz (Bestimmung)', isText: false },
+  { heading: 'Abw. Versteuerungsart', isText: true },
+  { heading: 'Sachverhalt L+L', isText: false },
+  { heading: 'Funktionsergänzung L+L', isText: false },
+  { heading: 'BU 49 Hauptfunktionstyp', isText: false },
+  { heading: 'BU 49 Hauptfunktionsnummer', isText: false },
+  { heading: 'BU 49 Funktionsergänzung', isText: false },
+  // The irregular spacing is DATEV's own.
+  ...createTextPairs(20, 'Zusatzinformation - Art', 'Zusatzinformation- Inhalt'),
+  { heading: 'Stück', isText: false },
+  { heading: 'Gewicht', isText: false },
+  { heading: 'Zahlweise', isText: false },
+  { heading: 'Forderungsart', isText: true },
+  { heading: 'Veranlagungsjahr', isText: false },
+  { heading: 'Zugeordnete Fälligkeit', isText: false },
+  { heading: 'Skontotyp', isText: false },
+  { heading: 'Auftragsnummer', isText: true },
+  { heading: 'Buchungstyp', isText: true },
+  { heading: 'USt-Schlüssel (Anzahlungen)', isText: false },
+  { heading: 'EU-Land (Anzahlungen)', isText: true },
+  { heading: 'Sachverhalt L+L (Anzahlungen)', isText: false },
+  { heading: 'EU-Steuersatz (Anzahlungen)', isText: false },
+  { heading: 'Erlöskonto (Anzahlungen)', isText: false },
+  { heading: 'Herkunft-Kz', isText: true },
+  { heading: 'Buchungs GUID', isText: true },
+  { heading: 'KOST-Datum', isText: false },
+  { heading: 'SEPA-Mandatsreferenz', isText: true },
+  { heading: 'Skontosperre', isText: false },
+  { heading: 'Gesellschaftername', isText: true },
+  { heading: 'Beteiligtennummer', isText: false },
+  { heading: 'Identifikationsnummer', isText: true },
+  { heading: 'Zeichnernummer', isText: true },
+  { heading: 'Postensperre bis', isText: false },
+  { heading: 'Bezeichnung SoBil-Sachverhalt', isText: true },
+  { heading: 'Kennzeichen SoBil-Buchung', isText: false },
+  { heading: 'Festschreibung', isText: false },
+  { heading: 'Leistungsdatum', isText: false },
+  { heading: 'Datum Zuord. Steuerperiode', isText: false },
+  { heading: 'Fälligkeit', isText: false },
+  { heading: 'Generalumkehr (GU)', isText: true },
+  { heading: 'Steuersatz', isText: false },
+  { heading: 'Land', isText: true },
+  { heading: 'Abrechnungsreferenz', isText: true },
+  { heading: 'BVV-Position', isText: false },
+  { heading: 'EU-Land u. UStID (Ursprung)', isText: true },
+  { heading: 'EU-Steuersatz (Ursprung)', isText: false },
+  { heading: 'Abw. Skontokonto', isText: false },
+];

@@ -1,0 +1,25 @@
+import groupBy from 'lodash/groupBy';
+import type { ChangeLogEntry } from '../domain/changeLog';
+import type { DateRange } from '../domain/periods';
+import type { Logbook } from './logbook';
+
+export type ReportChange = Omit<ChangeLogEntry, 'id' | 'deviceId'>;
+
+/**
+ * Returns the change log of each trip in `range`, oldest first, keyed by trip ID. An entry of a trip that was split or
+ * merged is listed under each trip derived from it.
+ */
+export function getReportChanges(logbook: Logbook, range: DateRange): Record<string, ReportChange[]> {
+  const [row] = logbook.database.queryRows<{ changes: string }>(
+    `SELECT json_group_array(json_object(
+              'tripId', trips.id, 'field', field, 'oldValue', old_value, 'newValue', new_value,
+              'applied', json(iif(applied, 'true', 'false')), 'at', at, 'deviceName', device_name
+            ) ORDER BY at, entries.rowid) AS changes
+     FROM trips
+     CROSS JOIN json_each(json_insert(source_trip_ids, '$[#]', trips.id)) AS logged_trips
+     CROSS JOIN change_log_entries AS entries ON entries.trip_id = logged_trips.value
+     WHERE local_date BETWEEN ? AND ?`,
+    [range.from, range.to],
+  );
+  return groupBy<ReportChange>(JSON.parse(row?.changes ?? '[]'), 'tripId');
+}
