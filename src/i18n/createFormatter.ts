@@ -61,6 +61,8 @@ function buildFormatter(language: Language) {
     formatWholeKm: (km: number) => appendUnit(integerFormat.format(km), 'km'),
     /** `€237.30` */
     formatCents: (amountCents: number) => currencyFormat.format(amountCents / 100),
+    /** `CHF 4.90` for a `price` in major units. */
+    formatPrice: (price: number, currency: string) => createNumberFormat({ style: 'currency', currency }).format(price),
     /** `63%` for a `ratio` of 0.63. */
     formatPercent: (ratio: number) => percentFormat.format(ratio),
     /** `33 min`, `2 h` or `1 h 5 min` */

@@ -4,8 +4,8 @@ import type { Logbook } from './logbook';
 import { countUnsentChanges } from './outbox';
 import {
   calculateRateEffect,
-  getDefaultValidFrom,
   listRateHistory,
+  proposeRatePeriod,
   saveRatePeriod,
   type RatePeriodEdit,
 } from './rateCommands';
@@ -107,5 +107,5 @@ test('a saved period is queued for sync', async () => {
 test('the default start is 1 January of the local year', async () => {
   const { logbook } = await createTestDevice({ startTime: Date.parse('2026-12-31T23:30:00Z') });
 
-  expect(getDefaultValidFrom(logbook)).toBe('2027-01-01');
+  expect(proposeRatePeriod(logbook).id).toBe('2027-01-01');
 });

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 import unionBy from 'lodash/unionBy';
 import { calculateTripAmount, type TripAmountInput } from '../domain/amounts';
-import { createRateSchedule, type Rates, type RateSchedule } from '../domain/rates';
+import { createRateSchedule, getRatesOnDate, type Rates, type RateSchedule } from '../domain/rates';
 import { INITIAL_RATE_PERIOD_ID, type LocalDate, type RatePeriod } from '../domain/records';
 import { getToday, type Logbook } from './logbook';
 import { listPlainRecords, savePlainRecord } from './records';
@@ -29,6 +29,10 @@ export function getRateSchedule(logbook: Logbook): RateSchedule {
   return createRateSchedule(listPlainRecords(logbook, 'ratePeriods'));
 }
 
+export function getCurrentRates(logbook: Logbook): Rates {
+  return getRatesOnDate(getRateSchedule(logbook), getToday(logbook));
+}
+
 /** Lists the periods newest first. The initial period is always present, and exactly one period is current. */
 export function listRateHistory(logbook: Logbook): RateHistoryEntry[] {
   const { initialRates, changes } = getRateSchedule(logbook);
@@ -45,9 +49,15 @@ export function listRateHistory(logbook: Logbook): RateHistoryEntry[] {
     .reverse();
 }
 
-/** Returns 1 January of this year, because a rate usually applies to a whole tax year. */
-export function getDefaultValidFrom(logbook: Logbook): LocalDate {
-  return `${getToday(logbook).slice(0, 4)}-01-01`;
+/**
+ * Returns the stored period `periodId`. Without one, returns the current rates from 1 January of this year, because a
+ * rate usually applies to a whole tax year.
+ */
+export function proposeRatePeriod(logbook: Logbook, periodId?: string): RatePeriodEdit {
+  const { rateBusinessCentPerKm, rateCommuteCentPerKm } =
+    listRateHistory(logbook).find(({ id }) => id === periodId) ?? getCurrentRates(logbook);
+  const id = periodId ?? `${getToday(logbook).slice(0, 4)}-01-01`;
+  return { id, rateBusinessCentPerKm, rateCommuteCentPerKm, deleted: false };
 }
 
 export function calculateRateEffect(logbook: Logbook, edit: RatePeriodEdit): RateEffect {

@@ -38,6 +38,7 @@ export type RootStackParamList = {
   /** `tripId` and `tripEnd` prefill a new location from one end of a trip. */
   SavedLocationForm: { locationId?: string; tripId?: string; tripEnd?: 'start' | 'end' };
   Rates: undefined;
+  RateForm: { periodId?: string };
   RecordingSettings: undefined;
   Permissions: undefined;
   Subscription: undefined;

@@ -5,6 +5,12 @@ import { AddTripScreen } from '../screens/tripDetail/AddTripScreen';
 import { ChangeLogScreen } from '../screens/tripDetail/ChangeLogScreen';
 import { SplitTripScreen } from '../screens/tripDetail/SplitTripScreen';
 import { TripDetailScreen } from '../screens/tripDetail/TripDetailScreen';
+import { DataScreen } from '../screens/settings/data/DataScreen';
+import { DeleteAccountScreen } from '../screens/settings/data/DeleteAccountScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { RateFormScreen } from '../screens/settings/rates/RateFormScreen';
+import { RatesScreen } from '../screens/settings/rates/RatesScreen';
+import { SubscriptionScreen } from '../screens/settings/subscription/SubscriptionScreen';
 import type { RootStackParamList, StackScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -22,5 +28,11 @@ export const STACK_SCREENS: { [Name in keyof RootStackParamList]?: ComponentType
   Odometer: OdometerScreen,
 
   // Settings
+  Rates: RatesScreen,
+  RateForm: RateFormScreen,
+  Subscription: SubscriptionScreen,
+  Data: DataScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Privacy: PrivacyScreen,
   Permissions: PermissionsScreen,
 };

@@ -17,7 +17,7 @@ export const subscription: typeof english = {
   },
   limitReachedBody:
     'Neue Fahrten werden nicht gespeichert. Deine bisherigen kannst du weiter bearbeiten und exportieren.',
-  expiredOn: 'Es endete am {{date}}.',
+  expiredOn: 'Premium endete am {{date}}',
   benefits: {
     unlimitedTitle: 'Unbegrenzte Fahrten',
     unlimitedBody: 'Erkannt, von Hand gestartet oder nachgetragen',
@@ -29,8 +29,6 @@ export const subscription: typeof english = {
   choosePlan: 'Wähle dein Abo',
   product: { premium_monthly: 'Monatlich', premium_yearly: 'Jährlich' },
   billingPeriod: { premium_monthly: 'pro Monat', premium_yearly: 'pro Jahr' },
-  monthlyEquivalent: '{{price}} im Monat',
-  saving: 'Spare {{percent}} %',
   subscribe: { premium_monthly: 'Für {{price}}/Monat abonnieren', premium_yearly: 'Für {{price}}/Jahr abonnieren' },
   terms: 'Verlängert sich automatisch. Du kannst jederzeit in den Abo-Einstellungen deines Handys kündigen.',
   manageHint: 'Ein Abo, das du am Handy abgeschlossen hast, änderst oder kündigst du in dessen Abo-Einstellungen.',

@@ -14,7 +14,7 @@ export const subscription = {
     active: 'Premium is active',
   },
   limitReachedBody: 'New drives are not saved. Your existing trips stay editable and exportable.',
-  expiredOn: 'It ended on {{date}}.',
+  expiredOn: 'Premium ended on {{date}}',
   benefits: {
     unlimitedTitle: 'Unlimited trips',
     unlimitedBody: 'Detected, started by hand or added later',
@@ -26,8 +26,6 @@ export const subscription = {
   choosePlan: 'Choose your plan',
   product: { premium_monthly: 'Monthly', premium_yearly: 'Yearly' },
   billingPeriod: { premium_monthly: 'per month', premium_yearly: 'per year' },
-  monthlyEquivalent: '{{price}} a month',
-  saving: 'Save {{percent}} %',
   subscribe: { premium_monthly: 'Subscribe for {{price}} a month', premium_yearly: 'Subscribe for {{price}} a year' },
   terms: 'Renews automatically. You can cancel at any time in your phone’s subscription settings.',
   manageHint: 'If you subscribed on your phone, you can change or cancel the plan in its subscription settings.',
