@@ -8,7 +8,7 @@ export function BareTextInput({ style, ...inputProps }: TextInputProps & { ref?:
   const { colors } = useTheme();
   return (
     <TextInput
-      placeholderTextColor={colors.outline}
+      placeholderTextColor={colors.placeholder}
       cursorColor={colors.text}
       style={[TEXT_STYLES.input, { color: colors.text, outlineStyle: 'solid', outlineWidth: 0 }, style]}
       {...inputProps}

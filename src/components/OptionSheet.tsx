@@ -19,7 +19,7 @@ interface OptionSheetProps<Value> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   /** Called after `onClose`. */
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   onClose(): void;
 }
 

@@ -12,7 +12,7 @@ interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   /** A value that no option has selects nothing. */
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   readOnly?: boolean;
   hasError?: boolean;
 }

@@ -5,7 +5,7 @@ import { PickerField, type PickerFieldOptions } from './PickerField';
 interface SelectFieldProps<Value> extends PickerFieldOptions {
   options: readonly Option<Value>[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 /** A field that opens an OptionSheet. */

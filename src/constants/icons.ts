@@ -1,4 +1,5 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { SavedLocation } from '../domain/records';
 import type { TripCategory } from '../domain/trip';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -8,4 +9,11 @@ export const CATEGORY_ICONS: Record<TripCategory, IconName> = {
   business: 'briefcase',
   commute: 'repeat',
   private: 'home',
+};
+
+export const LOCATION_ICONS: Record<SavedLocation['kind'], IconName> = {
+  home: 'home',
+  office: 'business',
+  client: 'briefcase',
+  other: 'location',
 };

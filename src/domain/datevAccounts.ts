@@ -11,6 +11,11 @@ export const USUAL_ACCOUNTS: Record<Chart, Pick<Company, 'expenseAccount' | 'con
   SKR04: { expenseAccount: '6590', contraAccount: '2180' },
 };
 
+export function hasUsualAccounts(company: Pick<Company, 'chart' | 'expenseAccount' | 'contraAccount'>): boolean {
+  const { expenseAccount, contraAccount } = USUAL_ACCOUNTS[company.chart];
+  return company.expenseAccount === expenseAccount && company.contraAccount === contraAccount;
+}
+
 export interface DatevViolation {
   field: DatevField;
   /** `lengthMismatch` and `sameAsExpenseAccount` occur for `contraAccount` only. */

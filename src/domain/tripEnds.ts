@@ -14,6 +14,10 @@ export function getTripPosition(trip: TripPositions, tripEnd: TripEnd): Position
   return lat === null || lon === null ? null : { lat, lon };
 }
 
+export function formatPosition({ lat, lon }: Position): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}
+
 /** Returns the saved location's name, else the address, else the coordinates; empty if the trip has none of them. */
 export function getTripEndLabel(
   trip: TripPositions & Pick<Trip, 'startAddress' | 'endAddress'>,
@@ -26,5 +30,5 @@ export function getTripEndLabel(
     ? findSavedLocation(locations, position)
     : locations.find((candidate) => !candidate.deleted && address !== '' && candidate.address === address);
   if (location) return location.name;
-  return address === '' && position ? `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}` : address;
+  return address === '' && position ? formatPosition(position) : address;
 }

@@ -1,7 +1,13 @@
 import type { TripViolation } from '../domain/trip';
 
 export type LogbookErrorCode =
-  'tripNotFound' | 'tripFinalised' | 'wrongStatus' | 'invalidTrip' | 'unsavedDraft' | 'freeLimitReached';
+  | 'tripNotFound'
+  | 'tripFinalised'
+  | 'wrongStatus'
+  | 'invalidTrip'
+  | 'unsavedDraft'
+  | 'freeLimitReached'
+  | 'lastActiveRecord';
 
 /** A command was refused by a logbook rule and changed nothing. Screens translate `code` and `violations`. */
 export class LogbookError extends Error {

@@ -11,6 +11,14 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { RateFormScreen } from '../screens/settings/rates/RateFormScreen';
 import { RatesScreen } from '../screens/settings/rates/RatesScreen';
 import { SubscriptionScreen } from '../screens/settings/subscription/SubscriptionScreen';
+import { CompaniesScreen } from '../screens/records/CompaniesScreen';
+import { CompanyFormScreen } from '../screens/records/CompanyFormScreen';
+import { PartnerFormScreen } from '../screens/records/PartnerFormScreen';
+import { PartnersScreen } from '../screens/records/PartnersScreen';
+import { SavedLocationFormScreen } from '../screens/records/SavedLocationFormScreen';
+import { SavedLocationsScreen } from '../screens/records/SavedLocationsScreen';
+import { VehicleFormScreen } from '../screens/records/VehicleFormScreen';
+import { VehiclesScreen } from '../screens/records/VehiclesScreen';
 import type { RootStackParamList, StackScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -25,6 +33,14 @@ export const STACK_SCREENS: { [Name in keyof RootStackParamList]?: ComponentType
   AddTrip: AddTripScreen,
 
   // Records
+  Vehicles: VehiclesScreen,
+  VehicleForm: VehicleFormScreen,
+  Companies: CompaniesScreen,
+  CompanyForm: CompanyFormScreen,
+  Partners: PartnersScreen,
+  PartnerForm: PartnerFormScreen,
+  SavedLocations: SavedLocationsScreen,
+  SavedLocationForm: SavedLocationFormScreen,
   Odometer: OdometerScreen,
 
   // Settings

@@ -44,6 +44,7 @@ export const common: typeof english = {
     wrongStatus: 'Das geht im aktuellen Status der Fahrt nicht.',
     invalidTrip: 'Einige Angaben dieser Fahrt sind ungültig.',
     unsavedDraft: 'Diese Fahrt hat noch ungespeicherte Eingaben. Öffne und korrigiere sie zuerst.',
+    lastActiveRecord: 'Neue Fahrten brauchen mindestens ein aktives Fahrzeug und eine aktive Firma.',
     freeLimitReached: 'Deine Gratisfahrten sind aufgebraucht. Mit Premium geht es weiter.',
   },
   input: {

@@ -42,6 +42,7 @@ export const common = {
     wrongStatus: 'That is not possible with this trip’s current status.',
     invalidTrip: 'Some details of this trip are not valid.',
     unsavedDraft: 'This trip has entries that are not saved yet. Open it and correct them first.',
+    lastActiveRecord: 'New trips need at least one active vehicle and one active company.',
     freeLimitReached: 'Your free trips are used up. Go Premium to add more.',
   },
   input: {
