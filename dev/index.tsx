@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
+import { defineLocationTasks } from '../src/adapters/locationTasks';
 import { App } from '../src/App';
+import { handleLocationEvent } from '../src/runtime/locationEvents';
 import type { Services } from '../src/services/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8080';
@@ -11,6 +13,8 @@ const servicesPromise: Promise<Services> =
   Platform.OS === 'web'
     ? import('./preview/createPreviewServices').then((module) => module.createPreviewServices(apiUrl))
     : import('../src/adapters/createNativeServices').then((module) => module.createNativeServices(apiUrl));
+
+defineLocationTasks(async (event) => handleLocationEvent(await servicesPromise, event));
 
 function DevApp() {
   return <App services={use(servicesPromise)} />;

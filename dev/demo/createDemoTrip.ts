@@ -9,7 +9,7 @@ import type { DemoLocation } from './demoLocations';
 const ROUTE_SEGMENT_COUNT = 36;
 
 /** Returns a curved line from `from` to `to`; `variant` selects the curves. */
-function createDemoRoute(from: Position, to: Position, variant: number): Position[] {
+export function createDemoRoute(from: Position, to: Position, variant: number): Position[] {
   const latSpan = to.lat - from.lat;
   const lonSpan = to.lon - from.lon;
   return range(ROUTE_SEGMENT_COUNT + 1).map((index) => {

@@ -1,3 +1,4 @@
+import { handleLocationEvent } from '../../src/runtime/locationEvents';
 import type { Clock } from '../../src/services/clock';
 import type { DeviceInfo } from '../../src/services/device';
 import type { Services } from '../../src/services/services';
@@ -6,9 +7,12 @@ import { createFakeAppState } from './fakeAppState';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeDateTimePicker } from './fakeDateTimePicker';
 import { createFakeFiles } from './fakeFiles';
+import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeHaptics } from './fakeHaptics';
+import { createFakeLocation } from './fakeLocation';
 import { createFakePrint } from './fakePrint';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakePermissions } from './fakePermissions';
 import { createFakeSecureStore } from './fakeSecureStore';
 import type { SqlJsDatabases } from './sqlJsDatabases';
 
@@ -26,7 +30,7 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
   const { apiUrl, clock, databases } = options;
   const device: DeviceInfo = { name: 'Pixel 9', platform: 'android', appVersion: '0.1.0', languageCode: 'en' };
   const files = createFakeFiles();
-  return {
+  const services = {
     apiUrl,
     billing: createFakeBilling(clock),
     clock,
@@ -40,8 +44,12 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
     haptics: createFakeHaptics(),
     print: createFakePrint(files),
     network: createFakeNetwork(options.WebSocketClass ?? WebSocket),
+    geocoder: createFakeGeocoder(),
+    location: createFakeLocation((event): Promise<void> => handleLocationEvent(services, event)),
+    permissions: createFakePermissions(options.device?.platform ?? device.platform),
     secureStore: createFakeSecureStore(),
   } satisfies Services;
+  return services;
 }
 
 export type FakeServices<TimeSource extends Clock = Clock> = ReturnType<typeof createFakeServices<TimeSource>>;

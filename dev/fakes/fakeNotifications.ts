@@ -23,6 +23,10 @@ export function createFakeNotifications(): FakeNotifications {
       shown.delete(id);
       scheduled.delete(id);
     },
+    async cancelAll() {
+      shown.clear();
+      scheduled.clear();
+    },
     subscribeToTaps(listener) {
       listeners.add(listener);
       pendingTargets.splice(0).forEach((target) => listener(target));

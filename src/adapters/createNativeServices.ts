@@ -8,8 +8,11 @@ import { getDeviceInfo } from './device';
 import { haptics } from './haptics';
 import { createNotificationService } from './notifications';
 import { files } from './files';
+import { geocoder } from './geocoder';
+import { location } from './location';
 import { print } from './print';
 import { createNetwork } from './network';
+import { permissions } from './permissions';
 import { secureStore } from './secureStore';
 import { systemClock } from './systemClock';
 
@@ -28,6 +31,9 @@ export function createNativeServices(apiUrl: string): Services {
     files,
     print,
     network: createNetwork(),
+    geocoder,
+    location,
+    permissions,
     secureStore,
   };
 }

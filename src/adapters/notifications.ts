@@ -49,6 +49,10 @@ export function createNotificationService(): NotificationService {
       await Notifications.cancelScheduledNotificationAsync(id);
       await Notifications.dismissNotificationAsync(id);
     },
+    async cancelAll() {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    },
     subscribeToTaps(listener) {
       let lastTapKey: string | undefined;
       function handleResponse(response: Notifications.NotificationResponse | null) {

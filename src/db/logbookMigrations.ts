@@ -106,6 +106,7 @@ CREATE INDEX trips_by_status ON trips (status, origin);
 CREATE INDEX trips_for_filters ON trips (
   local_date, status, category, vehicle_id, company_id, partner_id, start_lat, start_lon, end_lat, end_lon, search_key
 );
+CREATE INDEX trips_without_address ON trips (status) WHERE start_address = '' OR end_address = '';
 CREATE INDEX trips_by_duration ON trips (end_at - start_at);
 CREATE INDEX reviewed_trips_by_time ON trips (start_at, start_lat, start_lon, end_lat, end_lon, status)
   WHERE status IN ('reviewed', 'finalised');

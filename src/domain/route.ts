@@ -23,6 +23,12 @@ export function encodeRoute(positions: readonly Position[]): string {
   return encode(positions.map(({ lat, lon }) => [lat, lon]));
 }
 
+/** Appends `positions` without decoding. The first of them is the last position of `encodedRoute`. */
+export function extendEncodedRoute(encodedRoute: string, positions: readonly Position[]): string {
+  // Each position is encoded as its difference from the previous one.
+  return encodedRoute + encodeRoute(positions).slice(encodeRoute(positions.slice(0, 1)).length);
+}
+
 export function decodeRoute(encodedRoute: string): Position[] {
   return decode(encodedRoute).map(([lat, lon]) => ({ lat, lon }));
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { startForegroundRecording } from '../recording/foregroundRecording';
 import type { Runtime } from '../runtime/runtime';
 import type { Workspace } from '../runtime/workspace';
 
@@ -15,7 +16,10 @@ export function useSessionWorkspace(runtime: Runtime): Workspace | null {
     if (!workspace) return undefined;
     const unregisterMount = runtime.getMountCounter(workspace.user.id).registerMount();
     workspace.syncEngine.start();
+    const { services, i18n } = runtime;
+    const stopForegroundRecording = startForegroundRecording(services, workspace.logbook, workspace.recorder, i18n);
     return () => {
+      stopForegroundRecording();
       void workspace.syncEngine.stop();
       unregisterMount();
     };

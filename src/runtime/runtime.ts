@@ -42,7 +42,7 @@ function createRuntime(services: Services): Runtime {
     const { user } = sessionStore.getState();
     if (!user) return null;
     const { deviceId } = deviceStorage;
-    workspace ??= openWorkspace({ services, deviceId, sessionApi: account.getSessionApi(user.id) }, user);
+    workspace ??= openWorkspace({ services, deviceId, i18n, sessionApi: account.getSessionApi(user.id) }, user);
     return workspace;
   }
 
@@ -55,7 +55,7 @@ function createRuntime(services: Services): Runtime {
 
   async function stopUserActivity(): Promise<void> {
     const currentWorkspace = getWorkspace();
-    if (currentWorkspace) await closeWorkspace(currentWorkspace);
+    if (currentWorkspace) await closeWorkspace(services, currentWorkspace);
   }
 
   async function deleteUserData(userId: string): Promise<void> {

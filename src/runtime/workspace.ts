@@ -1,8 +1,11 @@
+import type { i18n } from 'i18next';
 import type { SessionApi } from '../account/sessionApi';
 import type { SessionUser } from '../account/sessionStore';
 import { createSubscriptionManager, type SubscriptionManager } from '../account/subscriptionManager';
 import type { ApiClient } from '../api/apiClient';
 import { openLogbook, type Logbook } from '../logbook/logbook';
+import { createRecorder, type Recorder } from '../recording/recorder';
+import { deleteRecordingDatabase } from '../recording/recordingDatabase';
 import type { Services } from '../services/services';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
 
@@ -12,6 +15,7 @@ export interface Workspace {
   logbook: Logbook;
   /** Sends requests with this user's token only. */
   api: ApiClient;
+  recorder: Recorder;
   syncEngine: SyncEngine;
   subscription: SubscriptionManager;
 }
@@ -19,6 +23,7 @@ export interface Workspace {
 interface WorkspaceDependencies {
   services: Services;
   deviceId: string;
+  i18n: i18n;
   sessionApi: SessionApi;
 }
 
@@ -26,7 +31,8 @@ function getLogbookDatabaseName(userId: string): string {
   return `logbook-${userId}`;
 }
 
-export function openWorkspace({ services, deviceId, sessionApi }: WorkspaceDependencies, user: SessionUser): Workspace {
+export function openWorkspace(dependencies: WorkspaceDependencies, user: SessionUser): Workspace {
+  const { services, deviceId, i18n, sessionApi } = dependencies;
   const logbook = openLogbook({
     database: services.databases.openDatabase(getLogbookDatabaseName(user.id), 'default'),
     clock: services.clock,
@@ -40,16 +46,20 @@ export function openWorkspace({ services, deviceId, sessionApi }: WorkspaceDepen
   syncEngine.statusStore.subscribe((status, previousStatus) => {
     if (status.lastSyncedAt !== previousStatus.lastSyncedAt) void subscription.redeemOutstandingPurchase();
   });
-  return { user, logbook, api, syncEngine, subscription };
+  const recorder = createRecorder(services, logbook, i18n, user.id);
+  return { user, logbook, api, recorder, syncEngine, subscription };
 }
 
 /** Stops everything that runs for the user. The data stays. */
-export async function closeWorkspace({ syncEngine }: Workspace): Promise<void> {
+export async function closeWorkspace(services: Services, { recorder, syncEngine }: Workspace): Promise<void> {
+  await recorder.close();
   await syncEngine.stop();
+  await services.notifications.cancelAll().catch(console.warn);
 }
 
 /** Deletes all local data of a user whose workspace is closed. May be repeated. */
 export async function deleteWorkspaceData(services: Services, userId: string): Promise<void> {
   services.databases.deleteDatabase(getLogbookDatabaseName(userId), 'default');
+  deleteRecordingDatabase(services.databases, userId);
   services.files.deleteExportFiles();
 }

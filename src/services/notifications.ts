@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export const notificationTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('trip'), tripId: z.string() }),
-  z.object({ type: z.enum(['reviewQueue', 'subscription', 'permissions']) }),
+  z.object({ type: z.enum(['trips', 'reviewQueue', 'subscription', 'permissions']) }),
 ]);
 
 /** The screen that a tap on the notification opens. */
@@ -29,6 +29,7 @@ export interface NotificationService {
   schedule(notification: LocalNotification, dueAt: number): Promise<void>;
   /** Removes the notification, whether it is scheduled or shown. */
   cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
   /** Reports each tap once, including the one that launched the app. Returns the unsubscribe function. */
   subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;
 }

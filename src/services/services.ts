@@ -7,7 +7,10 @@ import type { DeviceInfo } from './device';
 import type { HapticsService } from './haptics';
 import type { NotificationService } from './notifications';
 import type { FileService } from './files';
+import type { GeocoderService } from './geocoder';
+import type { LocationService } from './location';
 import type { NetworkService } from './network';
+import type { PermissionService } from './permissions';
 import type { PrintService } from './print';
 import type { SecureStoreService } from './secureStore';
 
@@ -27,5 +30,8 @@ export interface Services {
   files: FileService;
   print: PrintService;
   network: NetworkService;
+  geocoder: GeocoderService;
+  location: LocationService;
+  permissions: PermissionService;
   secureStore: SecureStoreService;
 }

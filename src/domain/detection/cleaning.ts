@@ -10,9 +10,7 @@ const MIN_OUTLIER_METERS = 50;
 
 /** True if `fix` adds nothing between its neighbours. The last fix before a gap is never redundant. */
 export function isRedundantFix(previous: LocationFix, fix: LocationFix, next: LocationFix | undefined): boolean {
-  return (
-    next !== undefined && fix.t - previous.t < MIN_SAMPLE_INTERVAL_MS && next.t - fix.t < MIN_SAMPLE_INTERVAL_MS
-  );
+  return next !== undefined && fix.t - previous.t < MIN_SAMPLE_INTERVAL_MS && next.t - fix.t < MIN_SAMPLE_INTERVAL_MS;
 }
 
 /** True if `fix` is further from `previous` than their speeds explain, and a later fix is back near `previous`. */

@@ -10,6 +10,8 @@ const MAX_ROLL_OUT_MS = 20_000;
 /** For this long after driving, slow movement is followed closely enough to keep the corners of a junction. */
 const MANOEUVRE_DURATION_MS = 90_000;
 const MIN_MANOEUVRE_STEP_METERS = 10;
+/** No timeout bounds the slow path of a manual trip. */
+const MAX_MANUAL_SLOW_PATH_LENGTH = 20;
 
 /** Adds `fix` to the trip, unless the trip already reaches that far in time. */
 export function addWaypoint(detection: Detection, trip: OpenTrip, { t, lat, lon, speed, accuracy }: LocationFix): void {
@@ -57,4 +59,5 @@ export function addSlowSample(detection: Detection, trip: OpenTrip, sample: Samp
     trip.slowPath = [...trip.slowPath, sample];
     trip.lastMovement = sample;
   }
+  if (trip.isManual && trip.slowPath.length > MAX_MANUAL_SLOW_PATH_LENGTH) commitSlowPath(detection, trip);
 }
