@@ -1,18 +1,26 @@
-import axios, { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { attachSocketListener } from '../../src/adapters/webSocket';
 import type { NetworkService } from '../../src/services/network';
 
+/** Stands between the app and the server. `send` performs the request. */
+export type RequestInterceptor = (
+  config: InternalAxiosRequestConfig,
+  send: () => Promise<AxiosResponse>,
+) => Promise<AxiosResponse>;
+
 export interface FakeNetwork extends NetworkService {
   /** Flight mode: while offline, requests fail, responses in transit are lost and sockets close. */
   setOnline(isOnline: boolean): void;
+  setInterceptor(interceptor: RequestInterceptor | undefined): void;
 }
 
 /** Real HTTP and WebSocket connections behind a switch. Starts online. */
 export function createFakeNetwork(WebSocketClass: typeof WebSocket): FakeNetwork {
   const onlineStore = createStore(() => true);
   const sendRequest = axios.getAdapter(['xhr', 'http']);
+  let interceptor: RequestInterceptor | undefined;
 
   function assertOnline(config: InternalAxiosRequestConfig): void {
     if (!onlineStore.getState()) throw new AxiosError('The fake network is offline', AxiosError.ERR_NETWORK, config);
@@ -22,9 +30,11 @@ export function createFakeNetwork(WebSocketClass: typeof WebSocket): FakeNetwork
     isOnline: onlineStore.getState,
     subscribe: (listener) => onlineStore.subscribe((isOnline) => listener(isOnline)),
     setOnline: (isOnline) => onlineStore.setState(isOnline),
+    setInterceptor: (newInterceptor) => void (interceptor = newInterceptor),
     async httpAdapter(config) {
       assertOnline(config);
-      return sendRequest(config).finally(() => assertOnline(config));
+      const send = () => sendRequest(config).finally(() => assertOnline(config));
+      return interceptor ? interceptor(config, send) : send();
     },
     openSocket(url, protocols, listener) {
       if (!onlineStore.getState()) {

@@ -45,7 +45,7 @@ export function createSessionApi(dependencies: SessionApiDependencies, userId: s
     createClient: (signal) =>
       createApiClient({
         baseUrl: services.apiUrl,
-        httpAdapter: (config) => services.network.httpAdapter(config),
+        httpAdapter: services.network.httpAdapter,
         getToken,
         onUnauthorized: (error, token) => void handleUnauthorized(error, token).catch(console.error),
         signal,

@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/apiClient';
 import type { ApiError } from '../api/apiError';
 import { COLLECTIONS, PLAIN_COLLECTIONS } from '../api/wireFormat';
 import type { Logbook } from '../logbook/logbook';
+import { removeSupersededParts } from '../logbook/supersededParts';
 import { pullCollections } from './pull';
 import { pushChangeLogEntries } from './pushChangeLog';
 import type { PushContext } from './pushContext';
@@ -29,5 +30,6 @@ export async function syncLogbook(
   await pushTrips(context);
   await pushChangeLogEntries(context);
   const revision = await pullCollections(api, logbook, COLLECTIONS, onPullProgress);
+  removeSupersededParts(logbook);
   return { revision, recordError: context.recordErrors[0] };
 }
