@@ -27,6 +27,11 @@ linters:
               desc: The production server must build without dev/.
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # The benchmark runs go, pgbench and the server with paths and URLs that it has created itself.
+      - path: dev/bench/
+        linters: [gosec]
+        text: G204
 formatters:
   enable: [gofmt, goimports]
   settings:

@@ -121,6 +121,14 @@ func TestServeRefusesPendingMigrations(t *testing.T) {
 	require.ErrorContains(t, prepareProduction(t).runCommand("serve"), "wegbuch migrate")
 }
 
+func TestShutdownLogsNoError(t *testing.T) {
+	p := startProduction(t)
+
+	require.NoError(t, p.stop())
+
+	require.NotContains(t, p.readLog(), `"level":"ERROR"`)
+}
+
 func TestLogIsJSONWithoutPersonalData(t *testing.T) {
 	p, email := prepareProduction(t), newEmail()
 	p.Variables["LOG_LEVEL"] = "debug"

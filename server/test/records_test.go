@@ -11,9 +11,11 @@ import (
 	"wegbuch/server/dev/samples"
 )
 
-func (d driver) renameVehicle(name string, updatedAt api.Instant) api.Vehicle {
+const newVehicleName = "Kombi"
+
+func (d driver) renameVehicle(updatedAt api.Instant) api.Vehicle {
 	vehicle := d.vehicle
-	vehicle.Name, vehicle.UpdatedAt = name, updatedAt
+	vehicle.Name, vehicle.UpdatedAt = newVehicleName, updatedAt
 	return decode[api.Vehicle](d.putRecord("/vehicles", vehicle))
 }
 
@@ -43,9 +45,9 @@ func TestWriteThatChangesOnlyUpdatedAtHasNoEffect(t *testing.T) {
 func TestLaterUpdateWinsAndKeepsItsTimestamp(t *testing.T) {
 	d := startWithDriver(t)
 
-	stored := d.renameVehicle("Kombi", samples.GetInstant(1))
+	stored := d.renameVehicle(samples.GetInstant(1))
 
-	require.Equal(t, "Kombi", stored.Name)
+	require.Equal(t, newVehicleName, stored.Name)
 	require.Equal(t, samples.GetInstant(1), stored.UpdatedAt)
 	require.Equal(t, []api.Vehicle{stored}, decode[api.VehiclePage](d.get("/vehicles")).Records)
 }
@@ -53,19 +55,19 @@ func TestLaterUpdateWinsAndKeepsItsTimestamp(t *testing.T) {
 func TestEarlierUpdateLosesAndReturnsStoredRecord(t *testing.T) {
 	d := startWithDriver(t)
 
-	require.Equal(t, d.vehicle, d.renameVehicle("Kombi", samples.GetInstant(-1)))
+	require.Equal(t, d.vehicle, d.renameVehicle(samples.GetInstant(-1)))
 }
 
 func TestLaterRequestWinsTie(t *testing.T) {
 	d := startWithDriver(t)
 
-	require.Equal(t, "Kombi", d.renameVehicle("Kombi", d.vehicle.UpdatedAt).Name)
+	require.Equal(t, newVehicleName, d.renameVehicle(d.vehicle.UpdatedAt).Name)
 }
 
 func TestFutureUpdatedAtIsCappedToServerTime(t *testing.T) {
 	d := startWithDriver(t)
 
-	stored := d.renameVehicle("Kombi", api.NewInstant(d.server.now().Add(time.Hour)))
+	stored := d.renameVehicle(api.NewInstant(d.server.now().Add(time.Hour)))
 
 	require.Equal(t, api.NewInstant(d.server.now()), stored.UpdatedAt)
 }

@@ -3,13 +3,9 @@ package jobs
 
 import (
 	"context"
-	"time"
 
 	"github.com/google/uuid"
 )
-
-// PurgeInterval is the time between two calls of Worker.PurgeExpired.
-const PurgeInterval = 15 * time.Minute
 
 // Worker performs the jobs. Delivery is at least once, so its methods must be idempotent.
 type Worker interface {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"sync"
 	"time"
 
 	"github.com/google/uuid"
@@ -16,8 +17,9 @@ const (
 	signInMailTask = "sign_in_mail"
 	purgeTask      = "purge_expired"
 
-	workerCount = 4
-	jobTimeout  = 30 * time.Second
+	workerCount   = 4
+	purgeInterval = 15 * time.Minute
+	jobTimeout    = 30 * time.Second
 	// The user waits for the sign-in mail, so the queue is polled and retried far sooner than asynq would by default.
 	pollInterval    = 200 * time.Millisecond
 	firstRetryDelay = time.Second
@@ -27,11 +29,14 @@ const (
 
 // RedisRunner is a Runner on asynq. Its payloads hold IDs only.
 type RedisRunner struct {
-	redis     *redis.Client
-	queue     asynq.Option
-	client    *asynq.Client
-	server    *asynq.Server
-	scheduler *asynq.Scheduler
+	redis  *redis.Client
+	queue  asynq.Option
+	client *asynq.Client
+	server *asynq.Server
+	logger *slog.Logger
+
+	stopping       chan struct{}
+	purgeScheduler sync.WaitGroup
 }
 
 // NewRedisRunner returns a runner for queueName. All instances that share a database must use the same queueName.
@@ -52,7 +57,8 @@ func NewRedisRunner(client *redis.Client, queueName string, logger *slog.Logger)
 			Logger:   asynqLogger{logger},
 			LogLevel: asynq.WarnLevel,
 		}),
-		scheduler: asynq.NewSchedulerFromRedisClient(client, &asynq.SchedulerOpts{Logger: asynqLogger{logger}, LogLevel: asynq.WarnLevel}),
+		logger:   logger,
+		stopping: make(chan struct{}),
 	}
 }
 
@@ -71,16 +77,8 @@ func ConnectRedis(ctx context.Context, redisURL string) (*redis.Client, error) {
 	return client, nil
 }
 
-// Start implements Runner. It also enqueues one purge, since an instance may be replaced before PurgeInterval is over.
+// Start implements Runner.
 func (r *RedisRunner) Start(worker Worker) error {
-	purge := asynq.NewTask(purgeTask, nil, r.queue, asynq.MaxRetry(0), asynq.Timeout(jobTimeout))
-	if _, err := r.client.Enqueue(purge); err != nil {
-		return fmt.Errorf("enqueue purge: %w", err)
-	}
-	if _, err := r.scheduler.Register("@every "+PurgeInterval.String(), purge); err != nil {
-		return fmt.Errorf("schedule purge: %w", err)
-	}
-
 	mux := asynq.NewServeMux()
 	mux.HandleFunc(purgeTask, func(ctx context.Context, _ *asynq.Task) error { return worker.PurgeExpired(ctx) })
 	mux.HandleFunc(signInMailTask, func(ctx context.Context, task *asynq.Task) error {
@@ -90,12 +88,31 @@ func (r *RedisRunner) Start(worker Worker) error {
 		}
 		return worker.SendCode(ctx, requestID)
 	})
-	return errors.Join(r.server.Start(mux), r.scheduler.Start())
+	if err := r.server.Start(mux); err != nil {
+		return err
+	}
+	r.purgeScheduler.Go(r.enqueuePurges)
+	return nil
+}
+
+// enqueuePurges begins at once, because an instance may be replaced before purgeInterval is over.
+func (r *RedisRunner) enqueuePurges() {
+	for {
+		if _, err := r.client.Enqueue(asynq.NewTask(purgeTask, nil, r.queue, asynq.MaxRetry(0), asynq.Timeout(jobTimeout))); err != nil {
+			r.logger.Error("job failed", "job", purgeTask, "error", err)
+		}
+		select {
+		case <-time.After(purgeInterval):
+		case <-r.stopping:
+			return
+		}
+	}
 }
 
 // Stop implements Runner.
 func (r *RedisRunner) Stop() {
-	r.scheduler.Shutdown()
+	close(r.stopping)
+	r.purgeScheduler.Wait()
 	r.server.Shutdown()
 }
 

@@ -111,7 +111,11 @@ func (tx *userTransaction) saveTrip(previous tripState, trip api.Trip, sessionID
 	}
 	trip.Revision = new(tx.allocateRevision())
 	saved := &tripRow{Trip: trip, UserID: tx.userID, WriterSessionID: sessionID}
-	return tripState{trip: saved}, tx.db.Table(tripsTable).Clauses(overwriteOnConflict).Create(saved).Error
+	insert := tx.db.Table(tripsTable)
+	if previous.trip != nil {
+		insert = insert.Clauses(overwriteOnConflict)
+	}
+	return tripState{trip: saved}, insert.Create(saved).Error
 }
 
 // saveTombstone replaces previous, which is not a tombstone, with tombstone.
