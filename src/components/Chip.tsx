@@ -12,13 +12,25 @@ interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'disa
   icon?: IconName;
   /** `chevron-down` for a chip that opens a sheet, `close` for one that removes a filter. */
   trailingIcon?: IconName;
+  /** Default: 1. */
+  numberOfLines?: number;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
 }
 
 /** A pressable pill for a filter or a suggestion. */
 export function Chip(props: ChipProps) {
-  const { label, onPress, selected, icon, trailingIcon, accessibilityLabel, className = '', ...roleProps } = props;
+  const {
+    label,
+    onPress,
+    selected,
+    icon,
+    trailingIcon,
+    accessibilityLabel,
+    className = '',
+    numberOfLines = 1,
+    ...roleProps
+  } = props;
   const { haptics } = useServices();
   const color = selected ? 'onSelected' : 'text';
 
@@ -36,7 +48,7 @@ export function Chip(props: ChipProps) {
       {...roleProps}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <AppText variant="captionStrong" color={color} numberOfLines={1} className="shrink">
+      <AppText variant="captionStrong" color={color} numberOfLines={numberOfLines} className="shrink">
         {label}
       </AppText>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={selected ? color : 'muted'} />}

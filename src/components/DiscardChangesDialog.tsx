@@ -3,7 +3,7 @@ import type { LeaveGuard } from '../hooks/useLeaveGuard';
 import { Dialog } from './Dialog';
 
 /** The question that `useLeaveGuard` asks. */
-export function DiscardChangesDialog({ guard }: { guard: LeaveGuard }) {
+export function DiscardChangesDialog({ guard }: { guard: Omit<LeaveGuard, 'leaveScreen'> }) {
   const { t } = useTranslation();
   return (
     <Dialog

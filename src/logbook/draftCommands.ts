@@ -46,7 +46,10 @@ const TYPED_FIELD_LOG_NAMES = {
   notes: 'notes',
 } satisfies Partial<Record<keyof Draft, ChangeLogField>>;
 
-export function getPartnerName(logbook: Logbook, trip: Trip): string {
+export function getPartnerName(
+  logbook: Logbook,
+  trip: Pick<Trip, 'status' | 'partnerId' | 'finalisedPartnerName'>,
+): string {
   if (trip.status === 'finalised') return trip.finalisedPartnerName;
   return findPlainRecord(logbook, 'partners', trip.partnerId ?? '')?.name ?? '';
 }

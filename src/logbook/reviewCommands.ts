@@ -21,7 +21,7 @@ export interface TripChange {
 }
 
 /** `tripChanged` means that the trip is no longer as the user saw it. */
-export type SkipReason = LogbookErrorCode | 'tripChanged';
+export type SkipReason = Exclude<LogbookErrorCode, 'freeLimitReached'> | 'tripChanged';
 
 export interface SkippedTrip {
   tripId: string;
@@ -63,7 +63,7 @@ function changeTrips<Item extends { tripId: string }>(
         if (!changedTrip) result.skippedTrips.push({ tripId, reason: 'tripChanged' });
         else result.changes.push({ tripId, before: getReviewState(trip), after: getReviewState(changedTrip) });
       } catch (error) {
-        if (!(error instanceof LogbookError)) throw error;
+        if (!(error instanceof LogbookError) || error.code === 'freeLimitReached') throw error;
         result.skippedTrips.push({ tripId, reason: error.code });
       }
     }

@@ -28,7 +28,7 @@ function reportFailure(error: unknown): void {
   console.warn('Updating the review reminder failed', error);
 }
 
-/** Keeps one reminder scheduled while a draft needs it. Returns the function that stops this and cancels it. */
+/** Keeps one reminder scheduled while a draft needs it. Returns the function that stops the updates. */
 export function startReviewReminder(logbook: Logbook, notifications: NotificationService, i18n: i18n): () => void {
   let dueAt = findNextReminderTime(logbook);
 
@@ -59,6 +59,5 @@ export function startReviewReminder(logbook: Logbook, notifications: Notificatio
   return () => {
     unsubscribeFromChanges();
     i18n.off('languageChanged', scheduleReminder);
-    cancelReminder();
   };
 }

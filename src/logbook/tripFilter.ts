@@ -1,3 +1,5 @@
+import uniq from 'lodash/uniq';
+import { LIMITS } from '../domain/limits';
 import type { LocalDate } from '../domain/records';
 import { createSearchableText, createSearchTerm } from '../domain/text';
 import type { TripCategory, TripStatus } from '../domain/trip';
@@ -35,12 +37,12 @@ function buildInCondition(column: string, values: string[]): SqlCondition {
 }
 
 function buildSearchConditions(logbook: Logbook, searchText: string): SqlCondition[] {
-  const terms = createSearchTerm(searchText).match(/[^\s,]+/g);
+  const terms = createSearchTerm(searchText.slice(0, LIMITS.shortTextLength)).match(/[^\s,]+/g);
   if (!terms) return [];
   const partners = listPlainRecords(logbook, 'partners');
   const locations = listPlainRecords(logbook, 'savedLocations').filter(({ deleted }) => !deleted);
 
-  return terms.map((term) => {
+  return uniq(terms).map((term) => {
     const hasMatchingName = ({ name }: { name: string }) => createSearchableText(name).includes(term);
     const conditions: SqlCondition[] = [{ sql: 'instr(search_key, ?) > 0', parameters: [term] }];
     const partnerIds = partners.filter(hasMatchingName).map(({ id }) => id);

@@ -1,9 +1,9 @@
 import { getLocalDate } from '../domain/localTime';
 import type { LocalDate } from '../domain/records';
+import { getPartnerName } from './draftCommands';
 import type { Logbook } from './logbook';
 import { hasUnsentTripChange } from './outbox';
 import { hasOverlappingTrip } from './overlaps';
-import { findPlainRecord } from './records';
 import { findSuggestion, type Suggestion } from './suggestions';
 import { buildFilterCondition, type TripFilter } from './tripFilter';
 import { findTripSummary, hasUncommittedFields, type TripSummary } from './tripSummaries';
@@ -34,6 +34,21 @@ export function listTripDays(logbook: Logbook, filter: TripFilter, dayCount: num
   return rows.map((row) => ({ ...row, tripIds: JSON.parse(row.tripIds) as string[] }));
 }
 
+export function hasFinishedTrips(logbook: Logbook): boolean {
+  return logbook.database.queryRows("SELECT 1 FROM trips WHERE status <> 'recording' LIMIT 1").length > 0;
+}
+
+/** Lists the matching trips that are not finalised, newest first. */
+export function listOpenTripIds(logbook: Logbook, filter: TripFilter): string[] {
+  const { sql, parameters } = buildFilterCondition(logbook, filter);
+  return logbook.database
+    .queryRows<{ id: string }>(
+      `SELECT id FROM trips WHERE status IN ('draft', 'reviewed') AND ${sql} ORDER BY start_at DESC`,
+      parameters,
+    )
+    .map(({ id }) => id);
+}
+
 /** Everything that the list and the review queue show of one trip. */
 export interface TripListEntry {
   trip: TripSummary;
@@ -44,11 +59,6 @@ export interface TripListEntry {
   hasOverlap: boolean;
   hasUnsentChange: boolean;
   hasUncommittedFields: boolean;
-}
-
-function getPartnerName(logbook: Logbook, { status, partnerId, finalisedPartnerName }: TripSummary): string {
-  if (status === 'finalised' || partnerId === null) return finalisedPartnerName;
-  return findPlainRecord(logbook, 'partners', partnerId)?.name ?? '';
 }
 
 /** Equals `isManualTrip`, without loading the route. */

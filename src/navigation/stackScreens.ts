@@ -19,6 +19,7 @@ import { SavedLocationFormScreen } from '../screens/records/SavedLocationFormScr
 import { SavedLocationsScreen } from '../screens/records/SavedLocationsScreen';
 import { VehicleFormScreen } from '../screens/records/VehicleFormScreen';
 import { VehiclesScreen } from '../screens/records/VehiclesScreen';
+import { ReviewQueueScreen } from '../screens/review/ReviewQueueScreen';
 import type { RootStackParamList, StackScreenProps } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -27,6 +28,7 @@ export const STACK_SCREENS: { [Name in keyof RootStackParamList]?: ComponentType
   Tabs: TabNavigator,
 
   // Trips
+  ReviewQueue: ReviewQueueScreen,
   TripDetail: TripDetailScreen,
   ChangeLog: ChangeLogScreen,
   SplitTrip: SplitTripScreen,

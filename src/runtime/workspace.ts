@@ -4,6 +4,7 @@ import type { SessionUser } from '../account/sessionStore';
 import { createSubscriptionManager, type SubscriptionManager } from '../account/subscriptionManager';
 import type { ApiClient } from '../api/apiClient';
 import { openLogbook, type Logbook } from '../logbook/logbook';
+import { startReviewReminder } from '../logbook/reviewReminder';
 import { createRecorder, type Recorder } from '../recording/recorder';
 import { deleteRecordingDatabase } from '../recording/recordingDatabase';
 import type { Services } from '../services/services';
@@ -18,6 +19,7 @@ export interface Workspace {
   recorder: Recorder;
   syncEngine: SyncEngine;
   subscription: SubscriptionManager;
+  stopReviewReminder(): void;
 }
 
 interface WorkspaceDependencies {
@@ -47,13 +49,15 @@ export function openWorkspace(dependencies: WorkspaceDependencies, user: Session
     if (status.lastSyncedAt !== previousStatus.lastSyncedAt) void subscription.redeemOutstandingPurchase();
   });
   const recorder = createRecorder(services, logbook, i18n, user.id);
-  return { user, logbook, api, recorder, syncEngine, subscription };
+  const stopReviewReminder = startReviewReminder(logbook, services.notifications, i18n);
+  return { user, logbook, api, recorder, syncEngine, subscription, stopReviewReminder };
 }
 
 /** Stops everything that runs for the user. The data stays. */
-export async function closeWorkspace(services: Services, { recorder, syncEngine }: Workspace): Promise<void> {
-  await recorder.close();
-  await syncEngine.stop();
+export async function closeWorkspace(services: Services, workspace: Workspace): Promise<void> {
+  workspace.stopReviewReminder();
+  await workspace.recorder.close();
+  await workspace.syncEngine.stop();
   await services.notifications.cancelAll().catch(console.warn);
 }
 

@@ -1,1 +1,46 @@
-export const trips = {};
+export const trips = {
+  premium: 'Premium · unlimited trips',
+  menu: 'More actions',
+  addTrip: 'Add a past trip',
+  empty: "No trips yet – drive and they'll appear here",
+  noMatch: {
+    title: 'No matching trips',
+    message: 'Try other words or remove a filter.',
+    action: 'Show all trips',
+  },
+  offline: 'You are offline. Trips are saved on this phone and sync later.',
+  syncFailed: 'Sync failed. Your trips are saved on this phone.',
+  filter: {
+    status: 'Status',
+    vehicle: 'Vehicle',
+    company: 'Company',
+    allStatuses: 'All statuses',
+    allVehicles: 'All vehicles',
+    allCompanies: 'All companies',
+    archived: 'Archived',
+    removePreset: 'Remove filter: {{description}}',
+    from: 'From {{date}}',
+    to: 'Until {{date}}',
+  },
+  search: {
+    label: 'Search trips',
+    placeholder: 'Address, partner or purpose',
+    close: 'Close search',
+  },
+  row: {
+    route: 'from {{start}} to {{end}}',
+    noAddress: 'No address',
+    manual: 'Manual',
+    overlap: 'Overlaps another trip',
+    syncError: 'Sync error',
+    syncPending: 'Not synced yet',
+    uncommitted: 'Continue editing',
+  },
+  selection: {
+    start: 'Select trips',
+    none: 'Tap the trips to select',
+    count: '{{count, number}} selected',
+    selectAll: 'Select all',
+    end: 'End selection',
+  },
+};

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import compact from 'lodash/compact';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { Metric } from '../../components/Metric';
+import { RouteTimeline } from '../../components/RouteTimeline';
+import { useLogbookQuery } from '../../hooks/useLogbookQuery';
+import { useToday } from '../../hooks/useToday';
+import { findTripListEntry } from '../../logbook/tripList';
+import { DraftAction } from './DraftAction';
+import { listTripFlags, TripBadges } from './TripBadges';
+import type { ReviewActions } from './useReviewActions';
+import { useTripTexts } from './useTripTexts';
+
+/** The draft that the queue asks about, with its route. */
+export function QueueTripCard({ tripId, actions }: { tripId: string; actions: ReviewActions }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const getTripTexts = useTripTexts();
+  const entry = useLogbookQuery(findTripListEntry, tripId);
+  if (!entry) return null;
+
+  const { trip } = entry;
+  const { day, duration, kmValue, ...timelineTexts } = getTripTexts(trip);
+  const purposeText = compact([trip.purpose, entry.partnerName]).join(' · ');
+
+  return (
+    <Card padded={false}>
+      <View className="gap-3 p-4">
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <Metric size="large" value={kmValue} unit="km" />
+            <AppText variant="caption" color="muted">{`${day} · ${duration}`}</AppText>
+          </View>
+          <IconButton
+            icon="create-outline"
+            label={t('review.queue.openDetails')}
+            onPress={() => navigation.navigate('TripDetail', { tripId })}
+          />
+        </View>
+        <RouteTimeline {...timelineTexts} numberOfLines={2} />
+        {purposeText ? (
+          <AppText variant="caption" color="muted">
+            {purposeText}
+          </AppText>
+        ) : null}
+        <TripBadges trip={trip} flags={listTripFlags(t, entry, today)} />
+        <DraftAction entry={entry} actions={actions} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useErrorToast } from '../../hooks/useErrorToast';
+import { useLogbook } from '../../hooks/useRuntime';
+import { useToast } from '../../hooks/useToast';
+import { getFinalisePreview } from '../../logbook/finaliseWarnings';
+import {
+  acceptSuggestions,
+  classifyTrips,
+  finaliseTrips,
+  markTripsReviewed,
+  undoTripChanges,
+  type BulkResult,
+  type CategoryChoice,
+} from '../../logbook/reviewCommands';
+import { listSuggestedTrips, type SuggestedTrip } from '../../logbook/reviewQueue';
+
+export type ReviewOutcome = 'reviewed' | 'finalised' | 'undone';
+
+/** The sheet or dialog that `<ReviewPrompts>` shows. */
+export type ReviewPrompt =
+  | { type: 'business'; tripIds: string[] }
+  | { type: 'suggestions'; suggestedTrips: SuggestedTrip[] }
+  | { type: 'finalise'; tripIds: string[] }
+  | { type: 'skipped'; outcome: ReviewOutcome; result: BulkResult };
+
+export type ReviewActions = ReturnType<typeof useReviewActions>;
+
+/** Runs the review commands and reports their results. `onTripsChanged` is called if a command changed a trip. */
+export function useReviewActions(onTripsChanged?: () => void) {
+  const { t } = useTranslation();
+  const logbook = useLogbook();
+  const showToast = useToast();
+  const showError = useErrorToast();
+  const [prompt, setPrompt] = useState<ReviewPrompt | null>(null);
+
+  function reportResult(outcome: ReviewOutcome, result: BulkResult): void {
+    if (result.changes.length > 0) onTripsChanged?.();
+    if (result.skippedTrips.length > 0) {
+      setPrompt({ type: 'skipped', outcome, result });
+      return;
+    }
+    setPrompt(null);
+    showToast({
+      message: t(`review.result.${outcome}`, { count: result.changes.length }),
+      action:
+        outcome === 'reviewed' ? { label: t('common.actions.undo'), onPress: () => undoResult(result) } : undefined,
+    });
+  }
+
+  /** After a failure the prompt stays open, with what the user has entered. */
+  function runCommand(outcome: ReviewOutcome, command: () => BulkResult): void {
+    try {
+      reportResult(outcome, command());
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  function undoResult({ changes }: BulkResult): void {
+    runCommand('undone', () => undoTripChanges(logbook, changes));
+  }
+
+  function applyChoice(tripIds: string[], choice: CategoryChoice): void {
+    runCommand('reviewed', () => classifyTrips(logbook, tripIds, choice));
+  }
+
+  function finalise(tripIds: string[]): void {
+    runCommand('finalised', () => finaliseTrips(logbook, tripIds));
+  }
+
+  return {
+    prompt,
+    closePrompt: () => setPrompt(null),
+    undoResult,
+    applyChoice,
+    finalise,
+    accept: (suggestedTrips: SuggestedTrip[]) =>
+      runCommand('reviewed', () => acceptSuggestions(logbook, suggestedTrips)),
+    markReviewed: (tripId: string) => runCommand('reviewed', () => markTripsReviewed(logbook, [tripId])),
+    showSuggestions: () => setPrompt({ type: 'suggestions', suggestedTrips: listSuggestedTrips(logbook) }),
+    chooseCategory(tripIds: string[], category: CategoryChoice['category']): void {
+      if (category === 'business') setPrompt({ type: 'business', tripIds });
+      else applyChoice(tripIds, { category });
+    },
+    requestFinalise(tripIds: string[]): void {
+      // Without a reviewed trip there is nothing to confirm; the command then only reports why it skips each.
+      if (getFinalisePreview(logbook, tripIds).reviewedCount === 0) finalise(tripIds);
+      else setPrompt({ type: 'finalise', tripIds });
+    },
+  };
+}
