@@ -1,5 +1,7 @@
 import { updatePreferences } from '../../src/logbook/preferences';
 import { getRuntime } from '../../src/runtime/runtime';
+import { DRIVES } from '../drives/drives';
+import { replayDrive } from '../drives/replayDrive';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { signIn } from '../signIn';
 import type { PreviewControls } from './previewWindow';
@@ -9,6 +11,7 @@ export function exposeControls(services: FakeServices): void {
   window.wegbuch = {
     services,
     runtime,
+    replayDrive: (name) => replayDrive(services, runtime, DRIVES[name]),
     async signIn(email) {
       await signIn(runtime, email);
       const workspace = runtime.getWorkspace();

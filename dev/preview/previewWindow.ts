@@ -1,5 +1,6 @@
 import type { DeviceInfo } from '../../src/services/device';
 import type { Runtime } from '../../src/runtime/runtime';
+import type { DRIVES } from '../drives/drives';
 import type { FakeServices } from '../fakes/createFakeServices';
 
 /** Set by an end-to-end test before the page loads. The dev panel is then hidden. */
@@ -14,6 +15,7 @@ export interface PreviewTestOptions {
 export interface PreviewControls {
   services: FakeServices;
   runtime: Runtime;
+  replayDrive(name: keyof typeof DRIVES): Promise<void>;
   /** Also skips the Permissions step. */
   signIn(email: string): Promise<void>;
 }
