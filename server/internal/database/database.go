@@ -21,6 +21,7 @@ import (
 const (
 	poolSize              = 20
 	maxConnectionLifetime = 30 * time.Minute
+	maxConnectionIdleTime = 30 * time.Second
 	connectTimeout        = 5 * time.Second
 )
 
@@ -43,6 +44,7 @@ func Open(databaseURL string) (*Database, error) {
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxLifetime(maxConnectionLifetime)
+	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
 
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		// GORM logs statements with their values, which are personal data. Callers log the returned errors.
