@@ -47,6 +47,7 @@ export function createFakeServices<TimeSource extends Clock>(options: FakeServic
     geocoder: createFakeGeocoder(),
     location: createFakeLocation((event): Promise<void> => handleLocationEvent(services, event)),
     permissions: createFakePermissions(options.device?.platform ?? device.platform),
+    routeMap: null,
     secureStore: createFakeSecureStore(),
   } satisfies Services;
   return services;

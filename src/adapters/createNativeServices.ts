@@ -10,6 +10,7 @@ import { createNotificationService } from './notifications';
 import { files } from './files';
 import { geocoder } from './geocoder';
 import { location } from './location';
+import { findRouteMap } from './map';
 import { print } from './print';
 import { createNetwork } from './network';
 import { permissions } from './permissions';
@@ -34,6 +35,7 @@ export function createNativeServices(apiUrl: string): Services {
     geocoder,
     location,
     permissions,
+    routeMap: findRouteMap(),
     secureStore,
   };
 }

@@ -1,4 +1,8 @@
 import { decode, encode } from '@googlemaps/polyline-codec';
+import max from 'lodash/max';
+import min from 'lodash/min';
+import minBy from 'lodash/minBy';
+import range from 'lodash/range';
 import simplify from 'simplify-js';
 import { EARTH_RADIUS_METERS, getDistanceMeters, RADIANS_PER_DEGREE, type Position } from './geo';
 
@@ -52,4 +56,26 @@ export function getRouteLengthMeters(positions: readonly Position[]): number {
     (lengthMeters, position, index) => lengthMeters + getDistanceMeters(positions[index - 1] ?? position, position),
     0,
   );
+}
+
+export function getRouteBounds(positions: readonly Position[]): { southWest: Position; northEast: Position } {
+  const lats = positions.map(({ lat }) => lat);
+  const lons = positions.map(({ lon }) => lon);
+  return {
+    southWest: { lat: min(lats) ?? 0, lon: min(lons) ?? 0 },
+    northEast: { lat: max(lats) ?? 0, lon: max(lons) ?? 0 },
+  };
+}
+
+/** Cuts the route in the segment that passes closest to `position`. Both parts include `position`. */
+export function cutRoute(positions: Position[], position: Position): [Position[], Position[]] {
+  const getDetourMeters = (index: number) => {
+    const [from = position, to = position] = positions.slice(index - 1, index + 1);
+    return getRouteLengthMeters([from, position, to]) - getDistanceMeters(from, to);
+  };
+  const cutIndex = minBy(range(1, positions.length), getDetourMeters) ?? positions.length;
+  return [
+    [...positions.slice(0, cutIndex), position],
+    [position, ...positions.slice(cutIndex)],
+  ];
 }

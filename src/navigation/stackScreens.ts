@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { OdometerScreen } from '../screens/odometer/OdometerScreen';
 import { PermissionsScreen } from '../screens/onboarding/PermissionsScreen';
+import { RecordingSettingsScreen } from '../screens/recording/RecordingSettingsScreen';
 import { AddTripScreen } from '../screens/tripDetail/AddTripScreen';
 import { ChangeLogScreen } from '../screens/tripDetail/ChangeLogScreen';
 import { SplitTripScreen } from '../screens/tripDetail/SplitTripScreen';
@@ -52,5 +53,6 @@ export const STACK_SCREENS: { [Name in keyof RootStackParamList]?: ComponentType
   Data: DataScreen,
   DeleteAccount: DeleteAccountScreen,
   Privacy: PrivacyScreen,
+  RecordingSettings: RecordingSettingsScreen,
   Permissions: PermissionsScreen,
 };

@@ -9,6 +9,7 @@ import type { NotificationService } from './notifications';
 import type { FileService } from './files';
 import type { GeocoderService } from './geocoder';
 import type { LocationService } from './location';
+import type { RouteMap } from './map';
 import type { NetworkService } from './network';
 import type { PermissionService } from './permissions';
 import type { PrintService } from './print';
@@ -33,5 +34,7 @@ export interface Services {
   geocoder: GeocoderService;
   location: LocationService;
   permissions: PermissionService;
+  /** Null if this build cannot show the platform's map. */
+  routeMap: RouteMap | null;
   secureStore: SecureStoreService;
 }

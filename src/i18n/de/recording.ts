@@ -71,7 +71,6 @@ export const recording: typeof english = {
     openSettings: 'Einstellungen öffnen',
     continueWithoutRecording: 'Ohne Aufzeichnung weiter',
     failed: 'Das ließ sich nicht öffnen. Du kannst es in den Einstellungen deines Handys ändern.',
-    privacy: 'GPS-Rohdaten bleiben auf deinem Handy.',
   },
   banner: {
     title: 'Aufzeichnung ist aus',
@@ -80,7 +79,6 @@ export const recording: typeof english = {
     backgroundLocation: 'Erlaube den Standort immer, damit keine Fahrt fehlt.',
     startFailed: 'Dein Handy hat die Ortung nicht gestartet.',
     fix: 'Beheben',
-    check: 'Prüfen',
   },
   pill: {
     recording: 'Zeichnet auf',
@@ -94,7 +92,6 @@ export const recording: typeof english = {
     detected: 'Fahrt erkannt',
     since: 'Seit {{time}} Uhr',
     waitingForGps: 'Warte auf GPS …',
-    elapsed: 'Dauer',
   },
   button: {
     start: 'Fahrt starten',
@@ -107,17 +104,13 @@ export const recording: typeof english = {
   },
   settings: {
     title: 'Aufzeichnung',
-    detection: 'Erkennung',
     autoDetect: 'Fahrten automatisch erkennen',
     autoDetectOn: 'Beginnt nach einer Minute Fahrt und endet fünf Minuten nach dem Parken.',
     autoDetectOff: 'Nur Fahrten, die du selbst startest, werden aufgezeichnet.',
     minimumLength: 'Mindestlänge',
-    defaultOption: 'Standard',
     newTrips: 'Für neue Fahrten',
     vehicle: 'Fahrzeug',
     company: 'Firma',
-    defaultVehicle: 'Standardfahrzeug',
-    defaultCompany: 'Standardfirma',
     status: 'Dieses Handy',
     lastFix: 'Letzter Standort',
     noFix: 'Noch keiner',
@@ -127,5 +120,5 @@ export const recording: typeof english = {
       ios: 'Wische Wegbuch im App-Umschalter nicht weg, sonst können Fahrten fehlen, bis du es wieder öffnest. GPS kann Lücken haben, vergleiche deine Fahrten daher mit dem Kilometerstand.',
     },
   },
-  route: { label: 'Karte der Strecke', empty: 'Keine Strecke aufgezeichnet', north: 'N' },
+  route: { label: 'Karte der Strecke', empty: 'Keine Strecke aufgezeichnet' },
 };

@@ -63,7 +63,6 @@ export const recording = {
     openSettings: 'Open settings',
     continueWithoutRecording: 'Continue without recording',
     failed: 'That could not be opened. You can change it in your phone’s settings.',
-    privacy: 'Raw GPS points stay on your phone.',
   },
   banner: {
     title: 'Recording is off',
@@ -72,7 +71,6 @@ export const recording = {
     backgroundLocation: 'Allow location all the time so that no trip is missed.',
     startFailed: 'Your phone did not start location updates.',
     fix: 'Fix',
-    check: 'Check',
   },
   pill: {
     recording: 'Recording',
@@ -86,7 +84,6 @@ export const recording = {
     detected: 'Drive detected',
     since: 'Since {{time}}',
     waitingForGps: 'Waiting for GPS …',
-    elapsed: 'Time',
   },
   button: {
     start: 'Start trip',
@@ -99,17 +96,13 @@ export const recording = {
   },
   settings: {
     title: 'Recording',
-    detection: 'Detection',
     autoDetect: 'Auto-detect trips',
     autoDetectOn: 'Starts after a minute of driving and ends five minutes after you park.',
     autoDetectOff: 'Only trips that you start yourself are recorded.',
     minimumLength: 'Minimum trip length',
-    defaultOption: 'Default',
     newTrips: 'New trips use',
     vehicle: 'Vehicle',
     company: 'Company',
-    defaultVehicle: 'Default vehicle',
-    defaultCompany: 'Default company',
     status: 'This phone',
     lastFix: 'Last location',
     noFix: 'None yet',
@@ -119,5 +112,5 @@ export const recording = {
       ios: 'Don’t swipe Wegbuch away in the app switcher; trips can be missed until you open it again. GPS can have gaps, so compare your trips with the odometer.',
     },
   },
-  route: { label: 'Map of the route', empty: 'No route recorded', north: 'N' },
+  route: { label: 'Map of the route', empty: 'No route recorded' },
 };

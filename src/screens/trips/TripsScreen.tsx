@@ -7,6 +7,10 @@ import { FREE_TRIP_LIMIT } from '../../domain/entitlement';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { getEntitlement } from '../../logbook/entitlement';
 import { hasFinishedTrips } from '../../logbook/tripList';
+import { LiveTripCard } from '../recording/LiveTripCard';
+import { RecordButton } from '../recording/RecordButton';
+import { RecordingBanner } from '../recording/RecordingBanner';
+import { RecordingStatusPill } from '../recording/RecordingStatusPill';
 import { ReviewPrompts } from '../review/ReviewPrompts';
 import { useReviewActions } from '../review/useReviewActions';
 import { FilterBar } from './FilterBar';
@@ -32,6 +36,8 @@ export function TripsScreen() {
   const addTrip = () => navigation.navigate(canAddTrip ? 'AddTrip' : 'Subscription');
   const notices = (
     <>
+      <RecordingBanner />
+      <LiveTripCard />
       <SyncNotice />
     </>
   );
@@ -46,9 +52,11 @@ export function TripsScreen() {
       }
       accessory={
         <View className="shrink flex-row items-center gap-2">
+          <RecordingStatusPill />
           {hasTrips && <TripsMenu onAddTrip={addTrip} onStartSelection={() => selection.selectTrips([])} />}
         </View>
       }
+      floatingAction={selection.isActive ? undefined : <RecordButton />}
       scrollable={!hasTrips}
       {...refreshProps}
     >
