@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
 import type { Trip } from '../domain/trip';
-import { LogbookError, type LogbookErrorCode } from './errors';
+import { LogbookError } from './errors';
 import { commitChange, type Logbook } from './logbook';
 import { findOrCreatePartner } from './partners';
 import type { SuggestedTrip } from './reviewQueue';
@@ -20,8 +20,10 @@ export interface TripChange {
   after: ReviewState;
 }
 
+const SKIPPED_ERROR_CODES = ['tripNotFound', 'tripFinalised', 'wrongStatus', 'invalidTrip', 'unsavedDraft'] as const;
+
 /** `tripChanged` means that the trip is no longer as the user saw it. */
-export type SkipReason = Exclude<LogbookErrorCode, 'freeLimitReached'> | 'tripChanged';
+export type SkipReason = (typeof SKIPPED_ERROR_CODES)[number] | 'tripChanged';
 
 export interface SkippedTrip {
   tripId: string;
@@ -43,7 +45,7 @@ function getReviewState(trip: ReviewState): ReviewState {
 
 /**
  * Runs `changeTrip` for each item in one transaction; it returns undefined to skip the trip as `tripChanged`.
- * An error other than a `LogbookError` rolls back all items.
+ * An error that is not a `SkipReason` rolls back all items.
  */
 function changeTrips<Item extends { tripId: string }>(
   logbook: Logbook,
@@ -63,8 +65,9 @@ function changeTrips<Item extends { tripId: string }>(
         if (!changedTrip) result.skippedTrips.push({ tripId, reason: 'tripChanged' });
         else result.changes.push({ tripId, before: getReviewState(trip), after: getReviewState(changedTrip) });
       } catch (error) {
-        if (!(error instanceof LogbookError) || error.code === 'freeLimitReached') throw error;
-        result.skippedTrips.push({ tripId, reason: error.code });
+        const reason = SKIPPED_ERROR_CODES.find((code) => error instanceof LogbookError && error.code === code);
+        if (!reason) throw error;
+        result.skippedTrips.push({ tripId, reason });
       }
     }
   });
