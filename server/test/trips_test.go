@@ -181,6 +181,34 @@ func TestTombstoneBeatsLaterEdit(t *testing.T) {
 	require.Equal(t, []api.TripTombstone{tombstone}, conflict.Tombstones)
 }
 
+func TestConcurrentCreationAndDeletionLeaveOnlyTombstone(t *testing.T) {
+	d := startWithDriver(t)
+
+	for range 20 {
+		trip := d.newTrip()
+		sendConcurrently(2, func(index int) response {
+			if index == 0 {
+				return d.putTrip(trip)
+			}
+			return d.deleteTrip(trip.ID)
+		})
+	}
+
+	page := d.listTrips()
+	require.Empty(t, page.Records)
+	require.Len(t, page.Tombstones, 20)
+}
+
+func TestTripWithRevisionFromBeforeRestoreIsCreated(t *testing.T) {
+	d := startWithDriver(t)
+	trip := d.newTrip()
+	trip.Revision = new(int64(999))
+
+	stored := d.saveTrip(trip)
+
+	require.Equal(t, d.getAccount().Revision, *stored.Revision)
+}
+
 func TestFinalisingRestoresDeletedTrip(t *testing.T) {
 	d := startWithDriver(t)
 	trip := d.createTrip(api.TripStatusReviewed)

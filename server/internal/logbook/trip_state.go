@@ -85,21 +85,15 @@ func (s *storage) normaliseTrip(trip api.Trip, state tripState) api.Trip {
 }
 
 func (tx *userTransaction) findTripState(id uuid.UUID) (tripState, error) {
-	// Asking the view first settles the most frequent case, a new trip, in one query.
-	var tombstone api.TripTombstone
-	known := tx.queryTable(knownTripsView).Where("id = ?", id).Find(&tombstone)
-	if known.Error != nil || known.RowsAffected == 0 {
-		return tripState{}, known.Error
-	}
 	var trip tripRow
-	stored := tx.queryTable(tripsTable).Where("id = ?", id).Find(&trip)
-	if stored.Error != nil {
-		return tripState{}, stored.Error
+	if result := tx.queryTable(tripsTable).Where("id = ?", id).Find(&trip); result.Error != nil || result.RowsAffected > 0 {
+		return tripState{trip: &trip}, result.Error
 	}
-	if stored.RowsAffected == 0 {
-		return tripState{tombstone: &tombstone}, nil
+	var tombstone api.TripTombstone
+	if result := tx.queryTable(tombstonesTable).Where("id = ?", id).Find(&tombstone); result.Error != nil || result.RowsAffected > 0 {
+		return tripState{tombstone: &tombstone}, result.Error
 	}
-	return tripState{trip: &trip}, nil
+	return tripState{}, nil
 }
 
 // saveTrip replaces previous with trip.
@@ -111,11 +105,7 @@ func (tx *userTransaction) saveTrip(previous tripState, trip api.Trip, sessionID
 	}
 	trip.Revision = new(tx.allocateRevision())
 	saved := &tripRow{Trip: trip, UserID: tx.userID, WriterSessionID: sessionID}
-	insert := tx.db.Table(tripsTable)
-	if previous.trip != nil {
-		insert = insert.Clauses(overwriteOnConflict)
-	}
-	return tripState{trip: saved}, insert.Create(saved).Error
+	return tripState{trip: saved}, tx.db.Table(tripsTable).Clauses(overwriteOnConflict).Create(saved).Error
 }
 
 // saveTombstone replaces previous, which is not a tombstone, with tombstone.

@@ -4,6 +4,9 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/samber/lo"
+	"gorm.io/gorm/clause"
+
 	"wegbuch/server/api"
 	"wegbuch/server/internal/auth"
 )
@@ -27,6 +30,31 @@ func (t *Trips) List(ctx context.Context, request PageRequest) (api.TripPage, er
 
 // Put creates or updates a trip and returns the copy that is stored afterwards.
 func (t *Trips) Put(ctx context.Context, session auth.Session, trip api.Trip) (api.Trip, error) {
+	if mayBeNew := lo.FromPtr(trip.Revision) == 0; mayBeNew {
+		if created, isCreated, err := t.createIfUnknown(ctx, session, trip); isCreated || err != nil {
+			return created, err
+		}
+	}
+	return t.putUnderLock(ctx, session, trip)
+}
+
+// createIfUnknown needs no transaction, because no conflict rule applies to a new ID. The trigger
+// assign_new_trip_revision takes the user's lock, and skips the row if the ID is known.
+func (t *Trips) createIfUnknown(ctx context.Context, session auth.Session, trip api.Trip) (created api.Trip, isCreated bool, err error) {
+	row := tripRow{Trip: t.normaliseTrip(trip, tripState{}), UserID: session.UserID, WriterSessionID: session.ID}
+	row.Revision = nil
+	result := t.db.WithContext(ctx).Table(tripsTable).Clauses(clause.Returning{Columns: []clause.Column{{Name: "revision"}}}).Create(&row)
+	if result.Error != nil {
+		return api.Trip{}, false, fmt.Errorf("create trip: %w", translateForeignKeyViolation(result.Error))
+	}
+	if result.RowsAffected == 0 {
+		return api.Trip{}, false, nil
+	}
+	t.publishChange(session.UserID)
+	return row.Trip, true, nil
+}
+
+func (t *Trips) putUnderLock(ctx context.Context, session auth.Session, trip api.Trip) (api.Trip, error) {
 	var state tripState
 	err := t.runUserTransaction(ctx, session.UserID, func(tx *userTransaction) (err error) {
 		if state, err = tx.findTripState(trip.ID); err != nil {
