@@ -1,4 +1,4 @@
-import { FONTS, type ColorName, type TextVariant } from '../constants/theme';
+import type { ColorName, TextVariant } from '../constants/theme';
 import { AppText } from './AppText';
 
 const SIZES = {
@@ -30,7 +30,7 @@ export function Metric({ value, unit, size = 'medium', color = 'text', className
         <AppText
           variant={variant}
           color={color === 'onHero' || color === 'brand' ? 'onHeroMuted' : 'muted'}
-          style={{ fontFamily: FONTS.blackItalic, fontSize: unitFontSize, letterSpacing: 0 }}
+          style={{ fontSize: unitFontSize, letterSpacing: 0 }}
         >
           {` ${unit}`}
         </AppText>

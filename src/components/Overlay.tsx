@@ -20,7 +20,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-black/60" />
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-slate-950/60" />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
         <View
           pointerEvents="box-none"

@@ -42,7 +42,12 @@ export function PickerField(props: PickerFieldProps) {
           onPress={openPicker}
           className="flex-1 flex-row items-center gap-2 self-stretch px-4 py-3"
         >
-          <AppText variant="input" color={valueText ? 'text' : 'muted'} numberOfLines={2} className="flex-1">
+          <AppText
+            variant={valueText ? 'input' : 'body'}
+            color={valueText ? 'text' : 'muted'}
+            numberOfLines={2}
+            className="flex-1"
+          >
             {shownText}
           </AppText>
           {!canClear && <Icon name={readOnly ? 'lock-closed' : icon} size={readOnly ? 16 : 18} color="muted" />}

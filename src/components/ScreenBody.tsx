@@ -40,7 +40,6 @@ export function ScreenBody(props: ScreenBodyProps & { footerHeight?: number; bot
       refreshControl={
         onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.muted} />
       }
-      tabIndex={0}
     >
       <View className="w-full max-w-content grow gap-3 self-center px-4 pb-6 pt-1">{props.children}</View>
     </KeyboardAwareScrollView>

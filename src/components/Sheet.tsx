@@ -37,7 +37,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             </AppText>
             <IconButton small icon="close" label={t('common.actions.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} contentContainerClassName="gap-3 px-4 pb-4">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
             {children}
           </ScrollView>
           {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}

@@ -13,6 +13,8 @@ interface SlideInProps {
 export function SlideIn({ distance, style, children }: SlideInProps) {
   const offset = useSharedValue(distance);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useEffect(() => offset.set(withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) })), [offset]);
+  useEffect(() => {
+    offset.set(withTiming(0, { duration: 220, easing: Easing.out(Easing.cubic) }));
+  }, [offset]);
   return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
 }

@@ -29,6 +29,7 @@ export function TextField(props: TextFieldProps) {
       <View className={getFieldBoxClassName({ error: shownError, isFocused: isFocused && !readOnly, readOnly })}>
         <BareTextInput
           aria-label={label}
+          accessibilityHint={shownError ?? hint}
           textAlignVertical={multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 self-stretch px-4 py-3.5 ${multiline && !readOnly ? 'min-h-24' : ''}`}
           onFocus={(event) => {

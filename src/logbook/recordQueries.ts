@@ -1,7 +1,8 @@
 import partition from 'lodash/partition';
 import { selectRecords } from '../db/table';
 import { plainTables } from '../db/tables';
-import type { BusinessPartner, Vehicle } from '../domain/records';
+import { proposeCommuteDistanceKm } from '../domain/commuteAllowance';
+import type { BusinessPartner, LocalDate, Vehicle } from '../domain/records';
 import { createSearchableText, createSearchTerm } from '../domain/text';
 import type { Logbook } from './logbook';
 import { getVehicleOdometer } from './odometer';
@@ -36,14 +37,13 @@ export function listPartnersByState(
   return { active, archived };
 }
 
-/** Returns the median length of the company's latest commutes, which ignores detours; undefined if it has none. */
-export function proposeCommuteKmTenths(logbook: Logbook, companyId: string): number | undefined {
-  const rows = logbook.database.queryRows<{ kmTenths: number }>(
-    `SELECT kmTenths FROM (
-       SELECT legal_km_tenths AS kmTenths FROM trips WHERE company_id = ? AND category = 'commute'
-       ORDER BY local_date DESC, start_at DESC LIMIT ?
-     ) ORDER BY kmTenths`,
-    [companyId, COMMUTE_SAMPLE_SIZE],
+/** Proposes the one-way distance from the company's latest commutes; 0 if it has none. */
+export function proposeCompanyCommuteKm(logbook: Logbook, companyId: string): number {
+  return proposeCommuteDistanceKm(
+    logbook.database.queryRows<{ localDate: LocalDate; legalKmTenths: number }>(
+      `SELECT local_date AS localDate, legal_km_tenths AS legalKmTenths FROM trips
+       WHERE company_id = ? AND category = 'commute' ORDER BY local_date DESC, start_at DESC LIMIT ?`,
+      [companyId, COMMUTE_SAMPLE_SIZE],
+    ),
   );
-  return rows[Math.floor((rows.length - 1) / 2)]?.kmTenths;
 }

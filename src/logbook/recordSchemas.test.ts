@@ -8,7 +8,9 @@ import { createCompanySchema, createPartnerSchema, createVehicleSchema } from '.
 const { t } = createI18n('en');
 
 function getErrors(schema: z.ZodType, values: object) {
-  return Object.fromEntries(schema.safeParse(values).error?.issues.map(({ path, message }) => [path[0], message]) ?? []);
+  return Object.fromEntries(
+    schema.safeParse(values).error?.issues.map(({ path, message }) => [path[0], message]) ?? [],
+  );
 }
 
 describe('the vehicle schema', () => {

@@ -5,7 +5,7 @@ export const records: typeof english = {
   archived: 'Archiviert',
   fields: {
     vehicleName: { label: 'Name des Fahrzeugs', placeholder: 'z. B. VW Golf' },
-    plate: { label: 'Kennzeichen', placeholder: 'z. B. B-AB 1234' },
+    plate: { label: 'Kennzeichen', placeholder: 'z. B. M-AB 123' },
     odometerKm: { label: 'Kilometerstand', placeholder: 'z. B. 52.300' },
     companyName: { label: 'Name der Firma', placeholder: 'z. B. Studio Weber' },
     postalAddress: { label: 'Anschrift', placeholder: 'Straße und Hausnummer\nPLZ und Ort' },

@@ -3,7 +3,7 @@ export const records = {
   archived: 'Archived',
   fields: {
     vehicleName: { label: 'Vehicle name', placeholder: 'e.g. VW Golf' },
-    plate: { label: 'Number plate', placeholder: 'e.g. B-AB 1234' },
+    plate: { label: 'Number plate', placeholder: 'e.g. M-AB 123' },
     odometerKm: { label: 'Odometer', placeholder: 'e.g. 52,300' },
     companyName: { label: 'Company name', placeholder: 'e.g. Studio Weber' },
     postalAddress: { label: 'Postal address', placeholder: 'Street and number\nPostcode and town' },

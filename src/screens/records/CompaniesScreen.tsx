@@ -39,7 +39,7 @@ function CompanyCard({ company, isDefault, onPress }: CompanyCardProps) {
         <View className="flex-row items-center gap-3">
           <IconCircle name="business" size={44} color="onSelected" background="selected" />
           <View className="flex-1">
-            <AppText variant="button" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={3}>
               {company.name}
             </AppText>
             <AppText variant="caption" color="muted">

@@ -5,11 +5,12 @@ import { DateField } from '../../components/DateField';
 import { Notice } from '../../components/Notice';
 import { DATEV_FIELDS, hasUsualAccounts, USUAL_ACCOUNTS } from '../../domain/datevAccounts';
 import type { Chart } from '../../domain/records';
+import { convertKmToTenths } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useLogbook } from '../../hooks/useRuntime';
 import { createCompany, getNewCompanyFields, updateRecord } from '../../logbook/recordCommands';
-import { proposeCommuteKmTenths } from '../../logbook/recordQueries';
+import { proposeCompanyCommuteKm } from '../../logbook/recordQueries';
 import { findPlainRecord } from '../../logbook/records';
 import { createCompanySchema } from '../../logbook/recordSchemas';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -26,7 +27,7 @@ export function CompanyFormScreen({ route }: StackScreenProps<'CompanyForm'>) {
   const { formatDayAndMonth, formatDecimal, formatKm } = useFormat();
   const { companyId = '' } = route.params;
   const company = useLogbookQuery(findPlainRecord<'companies'>, 'companies', companyId);
-  const proposedKmTenths = useLogbookQuery(proposeCommuteKmTenths, companyId);
+  const proposedKm = useLogbookQuery(proposeCompanyCommuteKm, companyId);
   const storedFields = company ?? getNewCompanyFields(logbook, 'SKR03');
   const { form, inputs, guard } = useRecordForm({
     schema: createCompanySchema(t),
@@ -38,7 +39,7 @@ export function CompanyFormScreen({ route }: StackScreenProps<'CompanyForm'>) {
       company ? updateRecord(logbook, 'companies', company.id, changedFields) : createCompany(logbook, fields),
   });
   const values = useStore(form.store, (state) => state.values);
-  const proposedKmText = proposedKmTenths ? formatDecimal(proposedKmTenths / 10) : undefined;
+  const proposedKmText = formatDecimal(proposedKm);
   const areAccountsInDoubt = values.chart !== storedFields.chart || !values.expenseAccount || !values.contraAccount;
 
   function applyUsualAccounts(chart: Chart) {
@@ -74,14 +75,14 @@ export function CompanyFormScreen({ route }: StackScreenProps<'CompanyForm'>) {
           />
         )}
       </form.Field>
-      {proposedKmTenths && proposedKmText && proposedKmText !== values.commuteDistanceKm ? (
+      {proposedKm > 0 && proposedKmText !== values.commuteDistanceKm && (
         <Chip
           icon="sparkles"
-          label={t('records.companies.useProposedCommute', { distance: formatKm(proposedKmTenths) })}
+          label={t('records.companies.useProposedCommute', { distance: formatKm(convertKmToTenths(proposedKm)) })}
           onPress={() => form.setFieldValue('commuteDistanceKm', proposedKmText)}
           className="self-start"
         />
-      ) : null}
+      )}
 
       <FormSection icon="calculator" title="DATEV" description={t('records.companies.datevDescription')}>
         <form.Field name="chart">{({ state }) => <ChartField value={state.value} onChange={changeChart} />}</form.Field>

@@ -12,7 +12,7 @@ const INPUT_PROPS = {
   plate: { ...NAME_PROPS, autoCapitalize: 'characters' },
   odometerKm: { ...DIGITS_PROPS, suffix: 'km' },
   companyName: { ...NAME_PROPS, autoComplete: 'organization' },
-  postalAddress: { multiline: true, autoComplete: 'postal-address', characterLimit: LIMITS.postalAddressLength },
+  postalAddress: { multiline: true, autoCapitalize: 'words', characterLimit: LIMITS.postalAddressLength },
   commuteDistanceKm: { inputMode: 'decimal', suffix: 'km' },
   expenseAccount: DIGITS_PROPS,
   contraAccount: DIGITS_PROPS,

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { z } from 'zod';
 import { Button } from '../../components/Button';
 import { OnboardingScreen } from '../../components/OnboardingScreen';
@@ -41,12 +42,14 @@ export function SetupScreen() {
         <form.Field name="name">
           {(field) => <RecordField type="vehicleName" field={field} inputs={inputs} />}
         </form.Field>
-        <form.Field name="plate">{(field) => <RecordField type="plate" field={field} inputs={inputs} />}</form.Field>
-        <form.Field name="odometerKm">
-          {(field) => (
-            <RecordField type="odometerKm" field={field} inputs={inputs} hint={t('records.vehicles.odometerHint')} />
-          )}
-        </form.Field>
+        <View className="flex-row flex-wrap gap-3">
+          <form.Field name="plate">
+            {(field) => <RecordField type="plate" field={field} inputs={inputs} className="grow basis-40" />}
+          </form.Field>
+          <form.Field name="odometerKm">
+            {(field) => <RecordField type="odometerKm" field={field} inputs={inputs} className="grow basis-40" />}
+          </form.Field>
+        </View>
       </FormSection>
       <FormSection icon="business" title={t('records.setup.company')}>
         <form.Field name="companyName">

@@ -1,6 +1,6 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import pickBy from 'lodash/pickBy';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { z } from 'zod';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -26,6 +26,8 @@ export function useRecordForm<Values extends Record<string, unknown>, Fields ext
   const showError = useErrorToast();
   const [initialValues] = useState(options.initialValues);
   const [inputs] = useState(createInputRegistry);
+  // A second press before the screen has closed must not create a second record.
+  const isSaved = useRef(false);
 
   const form = useForm({
     defaultValues: initialValues,
@@ -38,6 +40,7 @@ export function useRecordForm<Values extends Record<string, unknown>, Fields ext
       inputs.focusFirstInput((name) => invalidNames.includes(name));
     },
     onSubmit({ value }) {
+      if (isSaved.current) return;
       const fields = schema.parse(value);
       try {
         saveFields(
@@ -48,6 +51,7 @@ export function useRecordForm<Values extends Record<string, unknown>, Fields ext
         showError(error);
         return;
       }
+      isSaved.current = true;
       haptics.playFeedback('success');
       if (!staysOpen) guard.leaveScreen();
     },
