@@ -24,7 +24,7 @@ async function openSettingsRows(device: TestDevice, ...rowNames: (string | RegEx
 describe('Setup', () => {
   async function openSetup() {
     const device = await createTestDevice();
-    device.logbook.database.executeScript('DELETE FROM vehicles; DELETE FROM companies');
+    device.logbook.database.executeScript('DELETE FROM vehicles; DELETE FROM companies; DELETE FROM outbox');
     await renderApp(device);
   }
 
