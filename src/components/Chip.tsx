@@ -44,7 +44,7 @@ export function Chip(props: ChipProps) {
       label={accessibilityLabel ?? label}
       onPress={handlePress}
       hitSlop={4}
-      className={`min-h-10 max-w-full shrink flex-row items-center gap-1.5 rounded-full border px-3.5 ${selected ? 'border-selected bg-selected' : 'border-border bg-card'} ${className}`}
+      className={`min-h-10 max-w-full shrink flex-row items-center gap-1.5 rounded-full border pl-3.5 ${trailingIcon ? 'pr-2.5' : 'pr-3.5'} ${selected ? 'border-selected bg-selected' : 'border-border bg-card'} ${className}`}
       {...roleProps}
     >
       {icon && <Icon name={icon} size={15} color={color} />}

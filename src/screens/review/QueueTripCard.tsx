@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
+import clamp from 'lodash/clamp';
 import compact from 'lodash/compact';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { Metric } from '../../components/Metric';
+import { RoutePreview } from '../../components/RoutePreview';
 import { RouteTimeline } from '../../components/RouteTimeline';
+import { getReviewDaysLeft } from '../../domain/reviewDeadline';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useToday } from '../../hooks/useToday';
 import { findTripListEntry } from '../../logbook/tripList';
+import { findTrip } from '../../logbook/tripStore';
 import { DraftAction } from './DraftAction';
 import { listTripFlags, TripBadges } from './TripBadges';
 import type { ReviewActions } from './useReviewActions';
 import { useTripTexts } from './useTripTexts';
+
+/** What the screen needs beside the map, so that the suggestion stays above the footer and the undo toast. */
+const RESERVED_HEIGHT = 640;
 
 /** The draft that the queue asks about, with its route. */
 export function QueueTripCard({ tripId, actions }: { tripId: string; actions: ReviewActions }) {
@@ -22,6 +29,8 @@ export function QueueTripCard({ tripId, actions }: { tripId: string; actions: Re
   const today = useToday();
   const getTripTexts = useTripTexts();
   const entry = useLogbookQuery(findTripListEntry, tripId);
+  const route = useLogbookQuery(findTrip, tripId)?.simplifiedRoute;
+  const mapHeight = clamp(useWindowDimensions().height - RESERVED_HEIGHT, 96, 280);
   if (!entry) return null;
 
   const { trip } = entry;
@@ -30,6 +39,7 @@ export function QueueTripCard({ tripId, actions }: { tripId: string; actions: Re
 
   return (
     <Card padded={false}>
+      {route ? <RoutePreview route={route} height={mapHeight} /> : null}
       <View className="gap-3 p-4">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
@@ -48,7 +58,7 @@ export function QueueTripCard({ tripId, actions }: { tripId: string; actions: Re
             {purposeText}
           </AppText>
         ) : null}
-        <TripBadges trip={trip} flags={listTripFlags(t, entry, today)} />
+        <TripBadges trip={trip} flags={listTripFlags(t, entry)} daysLeft={getReviewDaysLeft(entry.date, today)} />
         <DraftAction entry={entry} actions={actions} />
       </View>
     </Card>

@@ -1,56 +1,60 @@
 import type { TFunction } from 'i18next';
 import compact from 'lodash/compact';
 import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { CategoryChip } from '../../components/CategoryChip';
 import { StatusBadge } from '../../components/StatusBadge';
-import type { LocalDate } from '../../domain/records';
-import { getReviewDaysLeft } from '../../domain/reviewDeadline';
 import type { TripListEntry } from '../../logbook/tripList';
 import type { TripSummary } from '../../logbook/tripSummaries';
 import type { TripSyncState } from '../../sync/syncStatus';
+import { formatDeadline } from './formatDeadline';
 
-export type TripFlag = ComponentProps<typeof Badge>;
+type TripFlag = ComponentProps<typeof Badge>;
 
 const URGENT_DAYS_LEFT = 1;
 
-/** `section` selects the wording: that of the summary card, or that of a single trip. */
-export function formatDeadline(t: TFunction, section: 'hero' | 'deadline', daysLeft: number): string {
-  if (daysLeft > 0) return t(`review.${section}.dueIn`, { count: daysLeft });
-  return t(`review.${section}.${daysLeft === 0 ? 'dueToday' : 'overdue'}`);
-}
-
 /** Lists the badges that a trip has beside its category and status. */
-export function listTripFlags(
-  t: TFunction,
-  entry: TripListEntry,
-  today: LocalDate,
-  syncState?: TripSyncState,
-): TripFlag[] {
-  const daysLeft = getReviewDaysLeft(entry.date, today);
+export function listTripFlags(t: TFunction, entry: TripListEntry, syncState?: TripSyncState): TripFlag[] {
   return compact<TripFlag>([
-    entry.trip.status === 'draft' && {
-      label: formatDeadline(t, 'deadline', daysLeft),
-      icon: 'time-outline',
-      tone: daysLeft <= URGENT_DAYS_LEFT ? 'danger' : 'neutral',
-    },
     entry.isManual && { label: t('trips.row.manual'), icon: 'pencil' },
     entry.hasOverlap && { label: t('trips.row.overlap'), icon: 'copy-outline', tone: 'warning' },
     syncState === 'error' && { label: t('trips.row.syncError'), icon: 'cloud-offline-outline', tone: 'danger' },
   ]);
 }
 
-export function TripBadges({ trip, flags }: { trip: TripSummary; flags: TripFlag[] }) {
+interface TripBadgesProps {
+  trip: TripSummary;
+  flags: TripFlag[];
+  /** Of the review period; shown only on a draft. */
+  daysLeft: number;
+}
+
+export function TripBadges({ trip, flags, daysLeft }: TripBadgesProps) {
+  const { t } = useTranslation();
+  const isUrgent = daysLeft <= URGENT_DAYS_LEFT;
   return (
-    <View className="flex-row items-start gap-1.5">
-      <View className="flex-1 flex-row flex-wrap gap-1.5">
+    <View className="gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-1.5">
         <CategoryChip category={trip.category} />
-        {flags.map((flag) => (
-          <Badge key={flag.label} {...flag} />
-        ))}
+        <View className="ml-auto flex-row items-center gap-2">
+          {trip.status === 'draft' && (
+            <AppText variant={isUrgent ? 'smallStrong' : 'small'} color={isUrgent ? 'danger' : 'muted'}>
+              {formatDeadline(t, 'deadline', daysLeft)}
+            </AppText>
+          )}
+          <StatusBadge status={trip.status} />
+        </View>
       </View>
-      <StatusBadge status={trip.status} />
+      {flags.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {flags.map((flag) => (
+            <Badge key={flag.label} {...flag} />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

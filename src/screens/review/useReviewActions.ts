@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hideToast } from '../../components/toastStore';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -34,10 +35,16 @@ export function useReviewActions(onTripsChanged?: () => void) {
   const showError = useErrorToast();
   const [prompt, setPrompt] = useState<ReviewPrompt | null>(null);
 
+  function openPrompt(newPrompt: ReviewPrompt): void {
+    // The previous command's toast would cover the prompt's fields.
+    hideToast();
+    setPrompt(newPrompt);
+  }
+
   function reportResult(outcome: ReviewOutcome, result: BulkResult): void {
     if (result.changes.length > 0) onTripsChanged?.();
     if (result.skippedTrips.length > 0) {
-      setPrompt({ type: 'skipped', outcome, result });
+      openPrompt({ type: 'skipped', outcome, result });
       return;
     }
     setPrompt(null);
@@ -78,15 +85,15 @@ export function useReviewActions(onTripsChanged?: () => void) {
     accept: (suggestedTrips: SuggestedTrip[]) =>
       runCommand('reviewed', () => acceptSuggestions(logbook, suggestedTrips)),
     markReviewed: (tripId: string) => runCommand('reviewed', () => markTripsReviewed(logbook, [tripId])),
-    showSuggestions: () => setPrompt({ type: 'suggestions', suggestedTrips: listSuggestedTrips(logbook) }),
+    showSuggestions: () => openPrompt({ type: 'suggestions', suggestedTrips: listSuggestedTrips(logbook) }),
     chooseCategory(tripIds: string[], category: CategoryChoice['category']): void {
-      if (category === 'business') setPrompt({ type: 'business', tripIds });
+      if (category === 'business') openPrompt({ type: 'business', tripIds });
       else applyChoice(tripIds, { category });
     },
     requestFinalise(tripIds: string[]): void {
       // Without a reviewed trip there is nothing to confirm; the command then only reports why it skips each.
       if (getFinalisePreview(logbook, tripIds).reviewedCount === 0) finalise(tripIds);
-      else setPrompt({ type: 'finalise', tripIds });
+      else openPrompt({ type: 'finalise', tripIds });
     },
   };
 }

@@ -35,12 +35,12 @@ export function FilterBar({ controls }: { controls: TripFilterControls }) {
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row items-center gap-1.5">
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-2 py-1"
+          contentContainerClassName="gap-1.5 py-1"
         >
           <FilterChip
             title={t('trips.filter.status')}

@@ -1,6 +1,10 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { OptionSheet, type Option } from '../../components/OptionSheet';
+
+/** In a narrower window the three chips fit beside the search button only without their chevrons. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 388;
 
 interface FilterChipProps<Value> {
   title: string;
@@ -19,6 +23,7 @@ export function FilterChip<Value extends string>({
   onChange,
 }: FilterChipProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
+  const hasRoomForIcon = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICON;
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   return (
@@ -27,7 +32,7 @@ export function FilterChip<Value extends string>({
         label={selectedLabel ?? title}
         accessibilityLabel={`${title}: ${selectedLabel ?? allLabel}`}
         selected={value !== undefined}
-        trailingIcon="chevron-down"
+        trailingIcon={hasRoomForIcon ? 'chevron-down' : undefined}
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet<Value | null>

@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
 import { Touchable } from '../../components/Touchable';
+import { NARROW_WINDOW_WIDTH } from '../../constants/theme';
 import { getReviewDaysLeft } from '../../domain/reviewDeadline';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useLogbook } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
 import { getReviewSummary, hasSeveralSuggestions, listReviewedTripIds } from '../../logbook/reviewQueue';
-import { formatDeadline } from '../review/TripBadges';
+import { formatDeadline } from '../review/formatDeadline';
 import type { ReviewActions } from '../review/useReviewActions';
 
 /** Leads to the next step: reviewing the drafts, or else finalising the reviewed trips. */
@@ -20,6 +21,7 @@ export function ReviewHeroCard({ actions }: { actions: ReviewActions }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const logbook = useLogbook();
+  const isNarrow = useWindowDimensions().width <= NARROW_WINDOW_WIDTH;
   const today = useToday();
   const { draftCount, reviewedCount, oldestDraftDate } = useLogbookQuery(getReviewSummary);
   const offersSuggestions = useLogbookQuery(hasSeveralSuggestions);
@@ -32,7 +34,7 @@ export function ReviewHeroCard({ actions }: { actions: ReviewActions }) {
         caption: formatDeadline(t, 'hero', getReviewDaysLeft(oldestDraftDate, today)),
         button: {
           label: t('review.hero.review'),
-          trailingIcon: 'arrow-forward' as const,
+          trailingIcon: isNarrow ? undefined : ('arrow-forward' as const),
           onPress: () => navigation.navigate('ReviewQueue'),
         },
       }
@@ -48,17 +50,21 @@ export function ReviewHeroCard({ actions }: { actions: ReviewActions }) {
 
   return (
     <HeroCard>
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
           <AppText variant="label" color="onHeroMuted">
             {step.label}
           </AppText>
-          <Metric size="large" color="onHero" value={t('review.tripCount', { count: step.count })} />
+          <Metric
+            size={isNarrow ? 'medium' : 'large'}
+            color="onHero"
+            value={t('review.tripCount', { count: step.count })}
+          />
           <AppText variant="caption" color="onHeroMuted">
             {step.caption}
           </AppText>
         </View>
-        <Button {...step.button} />
+        <Button small={isNarrow} {...step.button} />
       </View>
       {offersSuggestions && (
         <Touchable

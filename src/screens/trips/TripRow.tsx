@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
 import { RouteTimeline } from '../../components/RouteTimeline';
 import { Touchable } from '../../components/Touchable';
+import { getReviewDaysLeft } from '../../domain/reviewDeadline';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useWorkspace } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
@@ -19,6 +20,7 @@ import type { TripSummary } from '../../logbook/tripSummaries';
 import { getTripSyncState } from '../../sync/syncStatus';
 import { CategoryButtons } from '../review/CategoryButtons';
 import { DraftAction } from '../review/DraftAction';
+import { formatDeadline } from '../review/formatDeadline';
 import { SelectionMark } from '../review/SelectionMark';
 import { listTripFlags, TripBadges } from '../review/TripBadges';
 import type { ReviewActions } from '../review/useReviewActions';
@@ -101,7 +103,8 @@ function TripRowButton({ entry, texts, isSelected, ...pressHandlers }: TripRowBu
   const syncState = useStore(useWorkspace().syncEngine.statusStore, (status) =>
     getTripSyncState(entry.hasUnsentChange, status),
   );
-  const flags = listTripFlags(t, entry, useToday(), syncState);
+  const flags = listTripFlags(t, entry, syncState);
+  const daysLeft = getReviewDaysLeft(entry.date, useToday());
   const timeText = `${texts.startTime} – ${texts.endTime} · ${texts.duration}`;
   const purposeText = compact([trip.purpose, entry.partnerName]).join(' · ');
   const label = compact([
@@ -111,6 +114,7 @@ function TripRowButton({ entry, texts, isSelected, ...pressHandlers }: TripRowBu
     t(`common.category.${trip.category}`),
     purposeText,
     t(`common.status.${trip.status}`),
+    trip.status === 'draft' && formatDeadline(t, 'deadline', daysLeft),
     ...flags.map((flag) => flag.label),
     syncState === 'local' && t('trips.row.syncPending'),
   ]).join(', ');
@@ -130,7 +134,7 @@ function TripRowButton({ entry, texts, isSelected, ...pressHandlers }: TripRowBu
           {timeText}
         </AppText>
         {syncState === 'local' && <Icon name="cloud-upload-outline" size={16} color="muted" />}
-        <Metric value={texts.kmValue} unit="km" className="ml-auto" />
+        <Metric value={texts.kmValue} unit="km" className="ml-auto shrink-0" />
       </View>
       <RouteTimeline start={texts.start} end={texts.end} />
       {purposeText ? (
@@ -138,7 +142,7 @@ function TripRowButton({ entry, texts, isSelected, ...pressHandlers }: TripRowBu
           {purposeText}
         </AppText>
       ) : null}
-      <TripBadges trip={trip} flags={flags} />
+      <TripBadges trip={trip} flags={flags} daysLeft={daysLeft} />
     </Touchable>
   );
 }

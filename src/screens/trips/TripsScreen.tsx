@@ -33,6 +33,8 @@ export function TripsScreen() {
   const selection = useTripSelection(filterControls.filterKey);
   const actions = useReviewActions(selection.endSelection);
 
+  // The results of a search or a preset need the room of the summary card, most of all above the keyboard.
+  const isLookingUp = filterControls.searchText !== null || filterControls.preset !== undefined;
   const addTrip = () => navigation.navigate(canAddTrip ? 'AddTrip' : 'Subscription');
   const notices = (
     <>
@@ -65,7 +67,7 @@ export function TripsScreen() {
           header={
             <View className="gap-2.5 pb-2 pt-1">
               {notices}
-              <ReviewHeroCard actions={actions} />
+              {!isLookingUp && <ReviewHeroCard actions={actions} />}
               <FilterBar controls={filterControls} />
             </View>
           }
