@@ -89,7 +89,7 @@ test('acceptance check 12: after deleting the account, the same address has no t
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Export and share')]);
   expect(await readFile(await download.path(), 'latin1')).toMatch(/^PK[^]*trips\.csv/);
 
-  await page.getByLabel('Confirmation').fill(' delete ');
+  await page.getByLabel('To confirm, type').fill(' delete ');
   const databaseNames = await listDatabaseNames();
   await app.setOnline(false);
   await deleteButton.click();

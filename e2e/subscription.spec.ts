@@ -1,8 +1,13 @@
 import type { Page } from '@playwright/test';
+import times from 'lodash/times';
 import { DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
 import { createFakePurchase, type FakeBilling } from '../dev/fakes/fakeBilling';
+import { deleteTrip } from '../src/logbook/tripCommands';
+import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';
 import type { App } from './support/app';
+
+const DAY_MS = 86_400_000;
 
 function configureStore(page: Page, settings: Partial<FakeBilling>): Promise<void> {
   return page.evaluate((values) => void Object.assign(window.wegbuch.services.billing, values), settings);
@@ -55,8 +60,11 @@ test('a purchase that could not be activated survives a restart', async ({ app, 
   await expect(page.getByRole('button', { name: 'Subscription, Premium' })).toBeVisible();
 });
 
-test('the paywall explains an expired plan and a store that fails, is slow or has no products', async ({ app, page }) => {
-  const { productId, receipt } = createFakePurchase('premium_monthly', DEFAULT_START_TIME - 86_400_000);
+test('the paywall explains an expired plan and a store that fails, is slow or has no products', async ({
+  app,
+  page,
+}) => {
+  const { productId, receipt } = createFakePurchase('premium_monthly', DEFAULT_START_TIME - DAY_MS);
   await app.openWithRecords(({ workspace }) => workspace.api.redeemReceipt({ productId, receipt }));
 
   await configureStore(page, { productsOutcome: 'fails' });
@@ -77,9 +85,41 @@ test('the paywall explains an expired plan and a store that fails, is slow or ha
   await app.checkScreen('paywall-unavailable');
   await app.pressButton('Back');
 
-  await configureStore(page, { products: [{ id: 'premium_yearly', price: 45, currencyCode: 'CHF' }], outcome: 'hangs' });
+  await configureStore(page, {
+    products: [{ id: 'premium_yearly', price: 45, currencyCode: 'CHF' }],
+    outcome: 'hangs',
+  });
   await app.pressButton('Subscription');
   await app.pressButton('Subscribe');
   await expect(app.getText('Waiting for the store')).toBeVisible();
   await app.checkScreen('paywall-purchasing');
+});
+
+test('acceptance check 7: at 20 trips a drive is not saved, and a notification opens the paywall', async ({
+  app,
+  page,
+}) => {
+  // The trips come from another phone, as after a reinstall, and one of them is deleted.
+  await app.openWithRecords(({ logbook }) => {
+    const trips = times(20, (index) => addTrip(logbook, { startAt: DEFAULT_START_TIME - (index + 1) * DAY_MS }));
+    trips.slice(-1).forEach(({ id }) => deleteTrip(logbook, id));
+  });
+  const driveThroughTown = () => page.evaluate(() => window.wegbuch.replayDrive('town'));
+  const countTrips = () =>
+    page.evaluate(
+      () => window.wegbuch.runtime.getWorkspace()?.logbook.database.queryRows('SELECT 1 FROM trips').length,
+    );
+
+  await driveThroughTown();
+  expect(await countTrips()).toBe(19);
+
+  await page.evaluate(() => window.wegbuch.services.notifications.tap('freeLimitReached'));
+  await expect(page.getByRole('heading', { name: 'Your free trips are used up' })).toBeVisible();
+  await app.checkScreen('paywall-limit-reached');
+
+  await app.pressButton('Subscribe');
+  await expect(app.getText('Premium is active')).toBeVisible();
+  await app.setOnline(false);
+  await driveThroughTown();
+  expect(await countTrips()).toBe(20);
 });

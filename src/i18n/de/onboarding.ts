@@ -3,7 +3,7 @@ import type { onboarding as english } from '../en/onboarding';
 export const onboarding: typeof english = {
   signIn: {
     tagline: 'Du fährst. Dein Fahrtenbuch schreibt sich selbst.',
-    emailTitle: 'Anmelden oder loslegen',
+    emailTitle: 'Anmelden oder starten',
     emailBody: 'Wir schicken dir einen Code. Ganz ohne Passwort.',
     expiredTitle: 'Bitte melde dich neu an',
     expiredBody:
@@ -40,7 +40,6 @@ export const onboarding: typeof english = {
     title: 'Dein Fahrtenbuch wird geladen',
     body: 'Deine Fahrten, Fahrzeuge und Einstellungen kommen auf dieses Handy.',
     progressLabel: 'Ladefortschritt',
-    connecting: 'Verbindung wird aufgebaut …',
     progress: '{{receivedCount, number}} von {{totalCount, number}} Einträgen',
     deviceBody: 'Dieses Handy konnte die Daten nicht speichern. Prüfe den freien Speicher und versuche es noch einmal.',
     failedTitle: 'Dein Fahrtenbuch ist noch nicht geladen',

@@ -10,7 +10,7 @@ export const subscription: typeof english = {
   freeTripsLeft: 'Noch {{left}} von {{limit}} Gratisfahrten',
   activeUntil: 'Unbegrenzte Fahrten bis {{date}}',
   headline: {
-    free: 'Jede Fahrt, ohne Limit',
+    free: 'Jede Fahrt, ohne\u00a0Limit',
     limitReached: 'Deine Gratisfahrten sind aufgebraucht',
     expired: 'Premium ist abgelaufen',
     active: 'Premium ist aktiv',

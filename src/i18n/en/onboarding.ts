@@ -36,7 +36,6 @@ export const onboarding = {
     title: 'Restoring your logbook',
     body: 'Your trips, vehicles and settings are being loaded onto this phone.',
     progressLabel: 'Restore progress',
-    connecting: 'Connecting …',
     progress: '{{receivedCount, number}} of {{totalCount, number}} entries',
     deviceBody: 'This phone could not store the data. Check that it has free storage, then try again.',
     failedTitle: 'Your logbook has not loaded yet',

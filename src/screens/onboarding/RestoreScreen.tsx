@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconCircle } from '../../components/IconCircle';
@@ -9,6 +9,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRuntime, useWorkspace } from '../../hooks/useRuntime';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useTheme } from '../../hooks/useTheme';
 import type { SyncStatus } from '../../sync/syncStatus';
 
 function getFailureTextKey({ isOnline, failure }: SyncStatus) {
@@ -19,6 +20,7 @@ function getFailureTextKey({ isOnline, failure }: SyncStatus) {
 /** Shown until the first pull of an existing account completes, since only then is it known whether Setup is done. */
 export function RestoreScreen() {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { account } = useRuntime();
   const { syncEngine } = useWorkspace();
   const showError = useErrorToast();
@@ -48,19 +50,18 @@ export function RestoreScreen() {
             {t(hasFailed ? getFailureTextKey(status) : 'onboarding.restore.body')}
           </AppText>
         </View>
-        {(restoreProgress || !hasFailed) && (
+        {restoreProgress && (
           <View className="w-full max-w-72 gap-2">
             <ProgressBar
               label={t('onboarding.restore.progressLabel')}
-              progress={restoreProgress ? restoreProgress.receivedCount / Math.max(1, restoreProgress.totalCount) : 0}
+              progress={restoreProgress.receivedCount / Math.max(1, restoreProgress.totalCount)}
             />
             <AppText variant="caption" color="muted" className="text-center">
-              {restoreProgress
-                ? t('onboarding.restore.progress', { ...restoreProgress })
-                : t('onboarding.restore.connecting')}
+              {t('onboarding.restore.progress', { ...restoreProgress })}
             </AppText>
           </View>
         )}
+        {!restoreProgress && !hasFailed && <ActivityIndicator color={colors.text} aria-label={t('common.loading')} />}
       </View>
     </ScreenFrame>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { extractSignInCode, SIGN_IN_CODE_LENGTH } from '../../../account/signInInput';
 import { AppText } from '../../../components/AppText';
 import { BareTextInput } from '../../../components/BareTextInput';
-import { FieldFrame, getFieldBoxClassName } from '../../../components/FieldFrame';
+import { FieldFrame } from '../../../components/FieldFrame';
 
 interface CodeInputProps {
   label: string;
@@ -19,14 +19,20 @@ const INVISIBLE_INPUT_STYLE = [StyleSheet.absoluteFill, { opacity: 0.02, color: 
 /** Six boxes under one invisible input, which keeps paste, autofill and screen readers working. */
 export function CodeInput({ label, code, error, onChange }: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
+
+  function getBorderClassName(index: number): string {
+    if (isFocused && index === code.length) return 'border-selected';
+    return error && index >= code.length ? 'border-danger' : 'border-border';
+  }
+
   return (
     <FieldFrame label={label} hideLabel error={error}>
       <View>
-        <View aria-hidden className="flex-row gap-2">
+        <View aria-hidden className="flex-row gap-1.5">
           {range(SIGN_IN_CODE_LENGTH).map((index) => (
             <View
               key={index}
-              className={`flex-1 justify-center py-3.5 ${getFieldBoxClassName({ error, isFocused: isFocused && index === code.length })}`}
+              className={`flex-1 items-center rounded-inset border-[1.5px] bg-ground py-3.5 ${getBorderClassName(index)}`}
             >
               <AppText variant="heading" maxFontSizeMultiplier={1.5}>
                 {code[index] ?? ' '}

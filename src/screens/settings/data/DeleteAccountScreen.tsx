@@ -60,8 +60,7 @@ export function DeleteAccountScreen() {
       />
       {isPremium && <Notice tone="warning" message={t('settings.deleteAccount.subscriptionHint')} />}
       <TextField
-        label={t('settings.deleteAccount.confirmationLabel')}
-        hint={t('settings.deleteAccount.confirmationHint', { word: CONFIRMATION_WORD })}
+        label={t('settings.deleteAccount.confirmationLabel', { word: CONFIRMATION_WORD })}
         value={confirmation}
         onChangeText={setConfirmation}
         autoCapitalize="characters"

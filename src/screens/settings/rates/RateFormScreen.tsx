@@ -7,8 +7,8 @@ import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/DateField';
 import { Dialog } from '../../../components/Dialog';
 import { DiscardChangesDialog } from '../../../components/DiscardChangesDialog';
-import { FormTextField } from '../../../components/FormTextField';
 import { StackScreen } from '../../../components/StackScreen';
+import { TextField } from '../../../components/TextField';
 import { parseRateInput, RATE_INPUT_RULE } from '../../../domain/rateInput';
 import { useErrorToast } from '../../../hooks/useErrorToast';
 import { useFormat } from '../../../hooks/useFormat';
@@ -68,8 +68,8 @@ export function RateFormScreen({ route }: StackScreenProps<'RateForm'>) {
     guard.leaveScreen();
   }
 
-  function validateRate({ value }: { value: string }): string | undefined {
-    const { error } = parseRateInput(value);
+  function findRateError(input: string): string | undefined {
+    const { error } = parseRateInput(input);
     if (error === 'required' || error === 'wholeCents') return t(`settings.rates.${error}`);
     return error && translateNumberInputError(t, error, RATE_INPUT_RULE);
   }
@@ -77,6 +77,7 @@ export function RateFormScreen({ route }: StackScreenProps<'RateForm'>) {
   function getValidFromHint(): string {
     const nextValidFrom = history.findLast(({ validFrom }) => validFrom && validFrom > values.id)?.validFrom;
     const hints = [
+      t('settings.rates.earlierTripsHint'),
       history.some(({ id }) => id === values.id) && t('settings.rates.replacesPeriod'),
       nextValidFrom && t('settings.rates.appliesUntil', { date: formatter.formatDate(nextValidFrom) }),
     ];
@@ -99,10 +100,12 @@ export function RateFormScreen({ route }: StackScreenProps<'RateForm'>) {
       )}
       <View className="flex-row gap-3">
         {RATE_FIELDS.map((name) => (
-          <form.Field key={name} name={name} validators={{ onChange: validateRate }}>
+          <form.Field key={name} name={name}>
             {(field) => (
-              <FormTextField
-                field={field}
+              <TextField
+                value={field.state.value}
+                onChangeText={field.handleChange}
+                error={findRateError(field.state.value)}
                 label={t(`common.category.${name}`)}
                 suffix={t('settings.rates.unit')}
                 inputMode="numeric"
