@@ -154,7 +154,7 @@ test('a past trip is added by hand with its return trip', async ({ app, page }) 
       kind: 'office',
     });
   });
-  await app.pressButton(/^More$/);
+  await app.pressButton('More actions');
   await app.pressButton('Add a past trip');
   await app.checkScreen('add-trip');
   await app.pressButton('Start address: Home');

@@ -41,18 +41,20 @@ export function SplitTripScreen({ route }: StackScreenProps<'SplitTrip'>) {
 function SplitTrip({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { logbook } = useWorkspace();
+  const { logbook, recorder } = useWorkspace();
   const showToast = useToast();
   const showError = useErrorToast();
   const totalKmTenths = convertKmToTenths(trip.gpsKm);
   const [firstKmTenths, setFirstKmTenths] = useState(Math.floor(totalKmTenths / 2));
+  // The waypoints of a derived trip stay stored under the IDs of the recorded trips.
+  const [waypoints] = useState(() => recorder.listWaypoints([trip.id, ...trip.sourceTripIds]));
   const { getUtcOffsetMinutes } = logbook.clock;
-  const [first, second] = calculateSplitParts(trip, { firstKmTenths, waypoints: [], getUtcOffsetMinutes });
+  const [first, second] = calculateSplitParts(trip, { firstKmTenths, waypoints, getUtcOffsetMinutes });
   const splitPosition = getTripPosition(first, 'end');
 
   function confirmSplit() {
     try {
-      splitTrip(logbook, trip.id, firstKmTenths, []);
+      splitTrip(logbook, trip.id, firstKmTenths, waypoints);
       showToast({ message: t('tripDetail.done.split') });
       // Also leaves the detail screen of the replaced trip.
       navigation.dispatch(StackActions.pop(2));

@@ -76,6 +76,17 @@ describe('status', () => {
     expect(screen.getByText(/An address is missing/)).toBeOnTheScreen();
   });
 
+  test('accepting the suggestion fills the form and marks the trip reviewed', async () => {
+    const unclassified = { category: 'unclassified', purpose: '', partnerId: null };
+    const { getStoredTrip } = await openBusinessTrip(unclassified, (logbook) =>
+      addTrip(logbook, { startAt: Date.parse('2027-01-08T08:00+01:00'), status: 'reviewed', category: 'commute' }),
+    );
+    pressButton(/^Accept/);
+
+    expect(screen.getByRole('radio', { name: 'Commute' })).toBeChecked();
+    expect(getStoredTrip().status).toBe('reviewed');
+  });
+
   test('a reviewed trip goes back to draft', async () => {
     const { getStoredTrip } = await openBusinessTrip({ status: 'reviewed' });
     pressButton('Back to draft');

@@ -23,6 +23,7 @@ import { DeleteDialog, FinaliseDialog } from './TripDialogs';
 import { TripFields } from './TripFields';
 import { TripFooter } from './TripFooter';
 import { TripNotices } from './TripNotices';
+import { TripSuggestion } from './TripSuggestion';
 import { TripSummaryCard } from './TripSummaryCard';
 import { useErrorScroll } from './useErrorScroll';
 import { useTripActions } from './useTripActions';
@@ -80,6 +81,7 @@ function TripDetail({ trip, isDeleted }: { trip: Trip; isDeleted: boolean }) {
           />
         </View>
         <TripNotices trip={trip} />
+        <TripSuggestion trip={trip} tripForm={tripForm} />
         <TripFields
           trip={trip}
           tripForm={tripForm}

@@ -29,7 +29,7 @@ async function renderTrips(...tripFields) {
 }
 
 async function fillManualTrip() {
-  pressButton('More');
+  pressButton('More actions');
   pressButton('Add a past trip');
   fireEvent.press(await screen.findByRole('button', { name: 'Start address: Home' }));
   typeText('End address', 'Markt 3, Warendorf');
