@@ -30,6 +30,7 @@ export const tripDetail: typeof english = {
   odometer: {
     label: 'Kilometerstand',
     accept: '{{start}} → {{end}} übernehmen',
+    compare: 'Mit dem Tacho abgleichen',
     gpsComparison: 'Im Fahrtenbuch zählen {{odometerKm}} laut Tacho. Per GPS waren es {{gpsKm}}.',
     manualComparison: 'Im Fahrtenbuch zählen {{odometerKm}} laut Tacho. Eingetragen hast du {{gpsKm}}.',
     deviation: 'Die Strecken weichen um mehr als 20\u00a0% ab',
@@ -42,7 +43,7 @@ export const tripDetail: typeof english = {
   notices: {
     recording: 'Diese Fahrt wird noch aufgezeichnet. Danach kannst du sie bearbeiten.',
     finalised: 'Diese Fahrt ist schreibgeschützt. Notizen kannst du noch ergänzen.',
-    manual: 'Von Hand eingetragen, ohne GPS. Das steht auch in den Exporten.',
+    manual: 'Von Hand eingetragen, ohne GPS.',
     overlap: 'Überschneidet sich mit der Fahrt dieses Fahrzeugs von {{startTime}} bis {{endTime}}.',
     showOverlap: 'Anzeigen',
     syncError: 'Sync-Fehler',

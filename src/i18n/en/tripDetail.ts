@@ -27,6 +27,7 @@ export const tripDetail = {
   odometer: {
     label: 'Odometer',
     accept: 'Use {{start}} → {{end}}',
+    compare: 'Compare with the dashboard',
     gpsComparison: '{{odometerKm}} by odometer count for the logbook. GPS measured {{gpsKm}}.',
     manualComparison: '{{odometerKm}} by odometer count for the logbook. You entered {{gpsKm}}.',
     deviation: 'The distances differ by more than 20\u00a0%',
@@ -39,7 +40,7 @@ export const tripDetail = {
   notices: {
     recording: 'This trip is still being recorded. You can edit it once it ends.',
     finalised: 'This trip is read-only. You can still add notes.',
-    manual: 'Entered by hand, without GPS. Exports say so too.',
+    manual: 'Entered by hand, without GPS.',
     overlap: 'Overlaps this vehicle’s trip from {{startTime}} to {{endTime}}.',
     showOverlap: 'Show',
     syncError: 'Sync error',

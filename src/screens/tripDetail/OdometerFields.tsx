@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,8 +20,17 @@ interface OdometerFieldsProps {
   readOnly: boolean;
 }
 
+/** A grouped number in which one digit has been inserted or deleted. */
+const EDITED_GROUPED_NUMBER = /^\d{0,4}([.,]\d{2,4})+$/;
+
+/** Without this, deleting a digit of `48,000` would turn the separator into a decimal mark. */
+function removeGroupSeparators(text: string): string {
+  return EDITED_GROUPED_NUMBER.test(text) ? text.replace(/[.,]/g, '') : text;
+}
+
 export function OdometerFields({ trip, tripForm: { form, errors, selectValues }, readOnly }: OdometerFieldsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatInteger, formatKm } = useFormat();
   const proposal = useLogbookQuery(proposeOdometer, pick(trip, 'id', 'vehicleId', 'startAt'));
   const isComplete = trip.odoStart !== null && trip.odoEnd !== null;
@@ -38,21 +48,23 @@ export function OdometerFields({ trip, tripForm: { form, errors, selectValues },
     const storedKm = trip[name];
     return (
       <form.Field name={name}>
-        {(field) => (
-          <TextField
-            label={t(`common.tripField.${name}`)}
-            hideLabel
-            // An editable value has no separator, which would turn into a decimal mark when a digit is deleted.
-            value={readOnly && storedKm !== null ? formatInteger(storedKm) : field.state.value}
-            onChangeText={field.handleChange}
-            onBlur={field.handleBlur}
-            placeholder={readOnly ? '–' : proposedKm?.toString()}
-            inputMode="numeric"
-            returnKeyType="done"
-            readOnly={readOnly}
-            className="flex-1"
-          />
-        )}
+        {(field) => {
+          const isGrouped = storedKm !== null && field.state.value === String(storedKm);
+          return (
+            <TextField
+              label={t(`common.tripField.${name}`)}
+              hideLabel
+              value={isGrouped ? formatInteger(storedKm) : field.state.value}
+              onChangeText={(text) => field.handleChange(isGrouped ? removeGroupSeparators(text) : text)}
+              onBlur={field.handleBlur}
+              placeholder={readOnly || proposedKm === undefined ? '–' : formatInteger(proposedKm)}
+              inputMode="numeric"
+              returnKeyType="done"
+              readOnly={readOnly}
+              className="flex-1"
+            />
+          );
+        }}
       </form.Field>
     );
   }
@@ -86,7 +98,17 @@ export function OdometerFields({ trip, tripForm: { form, errors, selectValues },
           className="self-start"
         />
       )}
-      {hasDeviation && <Notice tone="warning" title={t('tripDetail.odometer.deviation')} message={comparison} />}
+      {hasDeviation && (
+        <Notice
+          tone="warning"
+          title={t('tripDetail.odometer.deviation')}
+          message={comparison}
+          action={{
+            label: t('tripDetail.odometer.compare'),
+            onPress: () => navigation.navigate('Odometer', { vehicleId: trip.vehicleId }),
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { RoutePreview } from '../../components/RoutePreview';
 import { StackScreen } from '../../components/StackScreen';
 import { convertKmToTenths, type Trip } from '../../domain/trip';
 import { getTripPosition } from '../../domain/tripEnds';
@@ -69,6 +70,7 @@ function SplitTrip({ trip }: { trip: Trip }) {
       footer={<Button icon="cut" label={t('tripDetail.split.confirm')} onPress={confirmSplit} />}
     >
       <Card padded={false}>
+        {splitPosition && <RoutePreview route={trip.simplifiedRoute} marker={splitPosition} height={200} />}
         <View className="gap-1 p-4">
           <AppText variant="caption" color="muted" className="text-center">
             {t(splitPosition ? 'tripDetail.split.routeInstruction' : 'tripDetail.split.distanceInstruction')}

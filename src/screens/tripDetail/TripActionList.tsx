@@ -7,7 +7,7 @@ import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { listChangeLogEntries } from '../../logbook/changeLog';
 import type { TripActions } from './useTripActions';
 
-/** The link to the change log, and the commands that the trip's status allows. */
+/** The links to the change log and the odometer, and the commands that the trip's status allows. */
 export function TripActionList({ trip, actions }: { trip: Trip; actions: TripActions }) {
   const { t } = useTranslation();
   const entryCount = useLogbookQuery(listChangeLogEntries, trip).length;
@@ -20,6 +20,7 @@ export function TripActionList({ trip, actions }: { trip: Trip; actions: TripAct
         value={entryCount > 0 ? t('tripDetail.changeLog.entryCount', { count: entryCount }) : undefined}
         onPress={actions.openChangeLog}
       />
+      <ListRow icon="speedometer-outline" title={t('tripDetail.odometer.compare')} onPress={actions.openOdometer} />
       {canSplitTrip(trip) && (
         <ListRow icon="cut-outline" title={t('tripDetail.actions.split')} onPress={actions.openSplit} />
       )}

@@ -70,7 +70,7 @@ describe('status', () => {
   });
 
   test('the finalise confirmation mentions a missing address', async () => {
-    await openBusinessTrip({ status: 'reviewed', endAddress: '' });
+    await openBusinessTrip({ status: 'reviewed', endAddress: '', endLat: null, endLon: null });
     pressButton('Finalise');
 
     expect(screen.getByText(/An address is missing/)).toBeOnTheScreen();
@@ -126,6 +126,14 @@ describe('fields', () => {
     pressButton('Use 48,809 → 48,819');
 
     expect(getStoredTrip()).toMatchObject({ odoStart: 48_809, odoEnd: 48_819 });
+  });
+
+  test('deleting a digit of a grouped odometer value does not leave a decimal mark', async () => {
+    const { getStoredTrip } = await openBusinessTrip({ odoStart: 48_000 });
+    expect(screen.getByLabelText('Odometer start')).toHaveDisplayValue('48,000');
+    enterText('Odometer start', '48,00');
+
+    expect(getStoredTrip().odoStart).toBe(4800);
   });
 
   test('odometer km more than 20 % off the GPS km show a warning', async () => {

@@ -1,10 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { getLocalTime } from '../../domain/localTime';
 import { isManualTrip, type Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useWorkspace } from '../../hooks/useRuntime';
 import { hasUnsentTripChange } from '../../logbook/outbox';
 import { findOverlappingTrips } from '../../logbook/overlaps';
 import { getTripSyncState } from '../../sync/syncStatus';
@@ -12,8 +13,10 @@ import { getTripSyncState } from '../../sync/syncStatus';
 export function TripNotices({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const syncStatus = useSyncStatus();
-  const syncState = getTripSyncState(useLogbookQuery(hasUnsentTripChange, trip.id), syncStatus);
+  const { statusStore } = useWorkspace().syncEngine;
+  const hasUnsentChange = useLogbookQuery(hasUnsentTripChange, trip.id);
+  const syncState = useStore(statusStore, (status) => getTripSyncState(hasUnsentChange, status));
+  const isOnline = useStore(statusStore, (status) => status.isOnline);
   const [overlappingTrip] = useLogbookQuery(findOverlappingTrips, trip);
 
   return (
@@ -27,7 +30,7 @@ export function TripNotices({ trip }: { trip: Trip }) {
           tone="danger"
           icon="cloud-offline"
           title={t('tripDetail.notices.syncError')}
-          message={t(syncStatus.isOnline ? 'tripDetail.notices.syncFailed' : 'tripDetail.notices.syncOffline')}
+          message={t(isOnline ? 'tripDetail.notices.syncFailed' : 'tripDetail.notices.syncOffline')}
         />
       )}
       {overlappingTrip && (

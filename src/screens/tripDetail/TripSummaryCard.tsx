@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
+import { RoutePreview } from '../../components/RoutePreview';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Touchable } from '../../components/Touchable';
 import { getLocalTime } from '../../domain/localTime';
@@ -34,6 +35,7 @@ export function TripSummaryCard({ trip, hasAddressError, onPressAddresses }: Tri
 
   return (
     <Card padded={false}>
+      {!isManualTrip(trip) && <RoutePreview route={trip.simplifiedRoute} height={150} />}
       <View className="flex-row items-center justify-between gap-2 px-4 pt-3">
         <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
           <Metric size="large" value={formatKmValue(getLegalKmTenths(trip))} unit="km" />

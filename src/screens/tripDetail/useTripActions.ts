@@ -91,6 +91,10 @@ export function useTripActions(trip: Trip, tripForm: TripForm, revealErrors: (er
         navigation.goBack();
       });
     },
+    openOdometer() {
+      setOverlay(null);
+      navigation.navigate('Odometer', { vehicleId: trip.vehicleId });
+    },
     openChangeLog() {
       setOverlay(null);
       navigation.navigate('ChangeLog', { tripId: trip.id });
