@@ -1,4 +1,6 @@
 export const FREE_TRIP_LIMIT = 20;
+/** The warnings begin when this many free trips are left. */
+export const FREE_TRIP_WARNING_COUNT = 5;
 
 export interface Entitlement {
   isPremium: boolean;

@@ -9,7 +9,7 @@ export const settings: typeof english = {
     partners: 'Geschäftspartner',
     savedLocations: 'Gespeicherte Orte',
     recording: 'Aufzeichnung',
-    sync: 'Abgleich',
+    sync: 'Synchronisierung',
   },
   autoDetectOn: 'Automatisch',
   autoDetectOff: 'Manuell',

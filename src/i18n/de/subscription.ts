@@ -8,6 +8,9 @@ export const subscription: typeof english = {
   expired: 'Abgelaufen',
   goPremium: 'Premium holen',
   freeTripsLeft: 'Noch {{left}} von {{limit}} Gratisfahrten',
+  limitWarning_zero: 'Deine Gratisfahrten sind aufgebraucht. Neue Fahrten werden nicht gespeichert.',
+  limitWarning_one: 'Nach der nächsten Fahrt werden keine weiteren gespeichert.',
+  limitWarning_other: 'Nach den nächsten {{count}} Fahrten werden keine weiteren gespeichert.',
   activeUntil: 'Unbegrenzte Fahrten bis {{date}}',
   headline: {
     free: 'Jede Fahrt, ohne\u00a0Limit',

@@ -6,6 +6,9 @@ export const subscription = {
   expired: 'Expired',
   goPremium: 'Go Premium',
   freeTripsLeft: '{{left}} of {{limit}} free trips left',
+  limitWarning_zero: 'Your free trips are used up. New drives are not saved.',
+  limitWarning_one: 'After one more trip, new drives are not saved.',
+  limitWarning_other: 'After {{count}} more trips, new drives are not saved.',
   activeUntil: 'Unlimited trips until {{date}}',
   headline: {
     free: 'Every trip, no limit',
