@@ -15,6 +15,8 @@ const VARIANTS = {
   plain: { className: '', color: 'text' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+const DISABLED_VARIANT = { className: 'bg-border', color: 'muted' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -38,7 +40,7 @@ export interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = 'gold', icon, trailingIcon, small, loading, disabled, className = '' } = props;
   const { colors } = useTheme();
-  const { className: variantClassName, color } = VARIANTS[variant];
+  const { className: variantClassName, color } = disabled && variant !== 'plain' ? DISABLED_VARIANT : VARIANTS[variant];
   const sizeClassName = small ? 'min-h-10 gap-1.5 px-4 py-1.5' : 'min-h-14 gap-2 px-5 py-2';
   const iconSize = small ? 16 : 20;
 
@@ -50,7 +52,7 @@ export function Button(props: ButtonProps) {
       aria-busy={loading}
       hitSlop={small ? 4 : 0}
       style={props.floating && SHADOWS.floating}
-      className={`flex-row items-center justify-center rounded-control ${sizeClassName} ${variantClassName} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center rounded-control ${sizeClassName} ${variantClassName} ${disabled ? 'opacity-60' : ''} ${className}`}
     >
       {loading && <ActivityIndicator color={colors[color]} aria-hidden />}
       {icon && !loading && <Icon name={icon} size={iconSize} color={color} />}

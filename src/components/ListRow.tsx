@@ -28,20 +28,20 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon && <IconCircle name={icon} color={color} background={destructive ? 'dangerTint' : 'inset'} />}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <AppText variant="bodyStrong" color={color} numberOfLines={3} className="max-w-full">
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className={subtitle ? 'shrink grow basis-32' : 'max-w-full'}>
+          <AppText variant="bodyStrong" color={color} numberOfLines={3}>
             {title}
           </AppText>
-          {value ? (
-            <AppText color="muted" numberOfLines={2} className="max-w-full">
-              {value}
+          {subtitle ? (
+            <AppText variant="caption" color="muted">
+              {subtitle}
             </AppText>
           ) : null}
         </View>
-        {subtitle ? (
-          <AppText variant="caption" color="muted">
-            {subtitle}
+        {value ? (
+          <AppText color="muted" numberOfLines={2} className="max-w-full">
+            {value}
           </AppText>
         ) : null}
       </View>

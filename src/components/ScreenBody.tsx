@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useTheme } from '../hooks/useTheme';
@@ -23,6 +23,7 @@ const FOCUSED_FIELD_MARGIN = 88;
 export function ScreenBody(props: ScreenBodyProps & { footerHeight?: number; bottomInset?: number }) {
   const { scrollable = true, scrollRef, onRefresh, refreshing = false, footerHeight = 0, bottomInset = 0 } = props;
   const { colors } = useTheme();
+  const [isScrolled, setIsScrolled] = useState(false);
 
   if (!scrollable) {
     return (
@@ -32,16 +33,20 @@ export function ScreenBody(props: ScreenBodyProps & { footerHeight?: number; bot
     );
   }
   return (
-    <KeyboardAwareScrollView
-      ref={scrollRef}
-      bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
-      refreshControl={
-        onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.muted} />
-      }
-    >
-      <View className="w-full max-w-content grow gap-3 self-center px-4 pb-6 pt-1">{props.children}</View>
-    </KeyboardAwareScrollView>
+    <View className={`flex-1 border-t ${isScrolled ? 'border-border' : 'border-ground'}`}>
+      <KeyboardAwareScrollView
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+        scrollEventThrottle={16}
+        ref={scrollRef}
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset }}
+        refreshControl={
+          onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.muted} />
+        }
+      >
+        <View className="w-full max-w-content grow gap-3 self-center px-4 pb-6 pt-1">{props.children}</View>
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
