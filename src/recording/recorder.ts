@@ -1,9 +1,10 @@
 import type { i18n } from 'i18next';
+import inRange from 'lodash/inRange';
 import once from 'lodash/once';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readValue } from '../db/keyValue';
 import { advanceTime, startManualTrip, stopTrip } from '../domain/detection/detector';
-import type { Waypoint } from '../domain/detection/locationFix';
+import type { LocationFix, Waypoint } from '../domain/detection/locationFix';
 import { requestTracking } from '../domain/detection/powerMode';
 import { findRecordingBlocker } from '../domain/permissions';
 import type { Trip } from '../domain/trip';
@@ -16,7 +17,7 @@ import { applyDetection, applyFixes } from './detectionEvents';
 import { buildLocationRequest, chooseLocationMode, isRecordingEnabled } from './locationUpdates';
 import { runRecordingStep } from './runRecordingStep';
 import { RECORDER_STATE } from './recorderState';
-import { listWaypoints, openRecordingDatabase } from './recordingDatabase';
+import { insertPendingFixes, listPendingFixes, listWaypoints, openRecordingDatabase } from './recordingDatabase';
 import type { RecordingNotice } from './recordingNotifications';
 import { getLiveTrip, type RecordingStatus } from './recordingStatus';
 import type { RecordingStep } from './recordingStep';
@@ -25,6 +26,9 @@ import { deleteUnusedWaypoints, recoverCheckpoints } from './tripSaving';
 
 /** Fixes that are further apart are throttled by the system, and do not postpone the watchdog. */
 const MAX_HEALTHY_FIX_INTERVAL_MS = 3 * 60_000;
+
+/** During a trip, fixes are stored at once but detected this often, which saves rewriting the state for each. */
+const DETECTION_INTERVAL_MS = 30_000;
 
 export type StartTripResult = 'started' | 'permissionMissing' | 'freeLimitReached';
 
@@ -65,6 +69,7 @@ export function createRecorder(services: Services, logbook: Logbook, i18n: i18n,
   }));
   let platformCalls = Promise.resolve();
   let latestState = readValue(database, RECORDER_STATE);
+  let latestStepAt = 0;
   let isClosed = false;
 
   /** Runs platform calls in order, so that an earlier location mode never overwrites a later one. */
@@ -87,9 +92,10 @@ export function createRecorder(services: Services, logbook: Logbook, i18n: i18n,
   function commitStep(update: (step: RecordingStep) => void): RecordingStep {
     const step = runRecordingStep(logbook, database, update);
     latestState = step.state;
+    latestStepAt = step.now;
     if (services.appState.isForeground()) {
       const { lastFixAt, warning } = step.state;
-      status.setState({ liveTrip: getLiveTrip(logbook, step.state), lastFixAt, warning });
+      status.setState({ liveTrip: getLiveTrip(logbook, step.state, []), lastFixAt, warning });
     }
     return step;
   }
@@ -130,10 +136,22 @@ export function createRecorder(services: Services, logbook: Logbook, i18n: i18n,
     });
   }
 
+  function canDeferDetection(): boolean {
+    const elapsedMs = services.clock.getTime() - latestStepAt;
+    return latestState.detector.trip !== null && inRange(elapsedMs, DETECTION_INTERVAL_MS);
+  }
+
+  function deferFixes(fixes: LocationFix[]): void {
+    insertPendingFixes(database, fixes);
+    if (!services.appState.isForeground()) return;
+    status.setState({ liveTrip: getLiveTrip(logbook, latestState, listPendingFixes(database)) });
+  }
+
   async function handleEvent(event: LocationEvent): Promise<void> {
     if (isClosed) return;
     // iOS reports a revoked permission as an error, but also transient failures.
     if (event.type === 'error') return refresh();
+    if (event.type === 'fixes' && canDeferDetection()) return deferFixes(event.fixes);
     const previousFixAt = latestState.lastFixAt ?? 0;
     if (!services.appState.isForeground()) void warnAfterRestart();
     await runStep((step) => {

@@ -1,6 +1,6 @@
 import { CREATE_KEY_VALUES_TABLE } from '../db/keyValue';
 import { migrateDatabase } from '../db/migrate';
-import type { Waypoint } from '../domain/detection/locationFix';
+import { normaliseFix, type LocationFix, type Waypoint } from '../domain/detection/locationFix';
 import type { Database, DatabaseService } from '../services/database';
 
 // Raw positions are stored only here, in a database that neither syncs nor enters a backup.
@@ -16,6 +16,15 @@ CREATE TABLE waypoints (
   PRIMARY KEY (trip_id, t)
 ) STRICT, WITHOUT ROWID;
 
+-- Fixes that the detector has not seen yet.
+CREATE TABLE pending_fixes (
+  t INTEGER PRIMARY KEY,
+  lat REAL NOT NULL,
+  lon REAL NOT NULL,
+  speed REAL,
+  accuracy REAL
+) STRICT;
+
 ${CREATE_KEY_VALUES_TABLE}`;
 
 function getDatabaseName(userId: string): string {
@@ -30,6 +39,21 @@ export function openRecordingDatabase(databases: DatabaseService, userId: string
 
 export function deleteRecordingDatabase(databases: DatabaseService, userId: string): void {
   databases.deleteDatabase(getDatabaseName(userId), 'noBackup');
+}
+
+export function insertPendingFixes(database: Database, fixes: LocationFix[]): void {
+  for (const { t, lat, lon, speed, accuracy } of fixes.flatMap((fix) => normaliseFix(fix) ?? [])) {
+    database.runStatement('INSERT OR IGNORE INTO pending_fixes VALUES (?, ?, ?, ?, ?)', [t, lat, lon, speed, accuracy]);
+  }
+}
+
+export function listPendingFixes(database: Database): LocationFix[] {
+  return database.queryRows('SELECT t, lat, lon, speed, accuracy FROM pending_fixes ORDER BY t');
+}
+
+/** Returns the pending fixes and deletes them. */
+export function takePendingFixes(database: Database): LocationFix[] {
+  return database.queryRows('DELETE FROM pending_fixes RETURNING t, lat, lon, speed, accuracy');
 }
 
 export function insertWaypoint(database: Database, tripId: string, { t, lat, lon, speed, accuracy }: Waypoint): void {

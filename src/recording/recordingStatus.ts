@@ -1,4 +1,5 @@
-import { flushQueue } from '../domain/detection/detector';
+import { addFixes, flushQueue } from '../domain/detection/detector';
+import type { LocationFix } from '../domain/detection/locationFix';
 import { isConfirmed } from '../domain/detection/tripStart';
 import type { PermissionStates } from '../domain/permissions';
 import { getEntitlement } from '../logbook/entitlement';
@@ -24,9 +25,10 @@ export interface RecordingStatus {
   hasStartFailed: boolean;
 }
 
-/** Returns the open trip as it will be once the queued fixes are processed, unless it will not be saved. */
-export function getLiveTrip(logbook: Logbook, { detector, currentTrip }: RecorderState): LiveTrip | null {
-  const { trip } = flushQueue(detector).state;
+/** Returns the open trip as it will be once the pending and queued fixes are processed, unless it will not be saved. */
+export function getLiveTrip(logbook: Logbook, state: RecorderState, pendingFixes: LocationFix[]): LiveTrip | null {
+  const { detector, currentTrip } = state;
+  const { trip } = flushQueue(addFixes(detector, pendingFixes, logbook.clock.getTime()).state).state;
   if (!trip || !isConfirmed(trip)) return null;
   const hasPassedLimitCheck = detector.trip && isConfirmed(detector.trip) && !currentTrip?.isOverLimit;
   if (!hasPassedLimitCheck && !getEntitlement(logbook).canAddTrip) return null;

@@ -2,12 +2,14 @@ import { readValue, writeValue } from '../db/keyValue';
 import { runInTransaction } from '../db/transaction';
 import type { Logbook } from '../logbook/logbook';
 import type { Database } from '../services/database';
+import { applyFixes } from './detectionEvents';
 import { RECORDER_STATE } from './recorderState';
+import { takePendingFixes } from './recordingDatabase';
 import type { RecordingStep } from './recordingStep';
 import { checkpointOpenTrip, deleteUnusedWaypoints, isCheckpointDue, saveEndedTrips } from './tripSaving';
 
 /**
- * Runs `update` on the stored state, then writes its consequences to the logbook. All of it is synchronous, so steps
+ * Applies the pending fixes and `update` to the stored state, then writes its consequences to the logbook. All of it is synchronous, so steps
  * never interleave. The state is committed first: if the logbook write fails, the next step repeats it.
  */
 export function runRecordingStep(
@@ -25,7 +27,10 @@ export function runRecordingStep(
     });
   }
 
-  commitUpdate(update);
+  commitUpdate(() => {
+    applyFixes(step, takePendingFixes(database));
+    update(step);
+  });
   if (state.endedTrips.length > 0) {
     commitUpdate(saveEndedTrips);
     deleteUnusedWaypoints(step);

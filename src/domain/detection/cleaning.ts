@@ -7,10 +7,12 @@ import { MAX_PLAUSIBLE_SPEED } from './thresholds';
 const MIN_SAMPLE_INTERVAL_MS = 3500;
 const OUTLIER_LOOKAHEAD_MS = 55_000;
 const MIN_OUTLIER_METERS = 50;
+const RELOCATION_TOLERANCE_METERS = 300;
 
 /** True if `fix` adds nothing between its neighbours. The last fix before a gap is never redundant. */
 export function isRedundantFix(previous: LocationFix, fix: LocationFix, next: LocationFix | undefined): boolean {
-  return next !== undefined && fix.t - previous.t < MIN_SAMPLE_INTERVAL_MS && next.t - fix.t < MIN_SAMPLE_INTERVAL_MS;
+  if (!next || isRelocation(previous, fix)) return false;
+  return fix.t - previous.t < MIN_SAMPLE_INTERVAL_MS && next.t - fix.t < MIN_SAMPLE_INTERVAL_MS;
 }
 
 /** True if `fix` is further from `previous` than their speeds explain, and a later fix is back near `previous`. */
@@ -26,6 +28,10 @@ export function isOutlier(previous: Sample, fix: LocationFix, laterFixes: Locati
 }
 
 /** True if no vehicle can have travelled from `from` to `to`, so that one of the two positions is wrong. */
-export function isRelocation(from: LocationFix, to: LocationFix, toleranceMeters: number): boolean {
+export function isRelocation(
+  from: LocationFix,
+  to: LocationFix,
+  toleranceMeters = RELOCATION_TOLERANCE_METERS,
+): boolean {
   return getDistanceMeters(from, to) > toleranceMeters + MAX_PLAUSIBLE_SPEED * getElapsedSeconds(from, to);
 }

@@ -9,7 +9,6 @@ import { countFastDuration, openDetectedTrip } from './tripStart';
 
 /** A driving sample after a longer interval says nothing about when the vehicle pulled away. */
 const MAX_PULL_AWAY_INTERVAL_MS = 30_000;
-const RELOCATION_TOLERANCE_METERS = 300;
 /** During a drive the position can lag behind, as in a tunnel, and then catch up at once. */
 const DRIVING_RELOCATION_TOLERANCE_METERS = 5000;
 
@@ -17,7 +16,7 @@ const DRIVING_RELOCATION_TOLERANCE_METERS = 5000;
 function handleRelocation(detection: Detection, fix: LocationFix): void {
   const { state } = detection;
   const reference = state.trip?.lastWaypoint ?? state.recentSamples.at(-1);
-  const toleranceMeters = state.trip ? DRIVING_RELOCATION_TOLERANCE_METERS : RELOCATION_TOLERANCE_METERS;
+  const toleranceMeters = state.trip ? DRIVING_RELOCATION_TOLERANCE_METERS : undefined;
   if (!reference || state.trip?.isManual || !isRelocation(reference, fix, toleranceMeters)) return;
   if (state.trip) endTrip(detection, state.trip);
   state.recentSamples = [];

@@ -1,0 +1,286 @@
+import fc from 'fast-check';
+import { DRIVES } from '../../dev/drives/drives';
+import { deliverFixes } from '../../dev/drives/recordFixes';
+import { replayDrive } from '../../dev/drives/replayDrive';
+import { addCompany, addVehicle } from '../../test/fixtures';
+import { createRecordingDevice } from '../../test/recordingDevice';
+import { decodeRoute } from '../domain/route';
+import { listChangeLogEntries } from '../logbook/changeLog';
+import { getEntitlement } from '../logbook/entitlement';
+import { hasUnsentTripChange } from '../logbook/outbox';
+import { updatePreferences } from '../logbook/preferences';
+import { deleteTrip, editTrip } from '../logbook/tripCommands';
+import { deleteWorkspaceData } from '../runtime/workspace';
+import { deleteRecordingDatabase } from './recordingDatabase';
+
+const MINUTE_MS = 60_000;
+
+describe('a detected drive', () => {
+  test('acceptance check 1: 3 km become a draft with addresses and a duration, and use one free trip', async () => {
+    const { services, runtime, logbook, listTrips } = await createRecordingDevice();
+    await replayDrive(services, runtime, DRIVES.town);
+    const [trip] = listTrips();
+    expect(listTrips()).toMatchObject([{ status: 'draft', gpsKm: 3, startAddress: 'Lindenstraße 4, 48291 Telgte' }]);
+    expect(trip?.endAddress).toMatch(/^\D+ \d+, \d{5} /);
+    expect((trip?.endAt ?? 0) - (trip?.startAt ?? 0)).toBeCloseTo(216_000, -3);
+    expect(getEntitlement(logbook).freeTripsLeft).toBe(19);
+  });
+
+  test('acceptance check 2: 0.3 km create no trip', async () => {
+    const { scenario, play, logbook, listTrips } = await createRecordingDevice();
+    await play(scenario.move(0.3, 16).rest(7));
+    expect(listTrips()).toEqual([]);
+    expect(getEntitlement(logbook).freeTripsLeft).toBe(20);
+  });
+
+  test('follows the minimum length in the settings', async () => {
+    const { scenario, play, logbook, listTripKm } = await createRecordingDevice();
+    updatePreferences(logbook, { minimumTripKm: 2 });
+    await play(scenario.move(1.9, 50).rest(7).move(2, 50).rest(7));
+    expect(listTripKm()).toEqual([2]);
+  });
+
+  test('gets the default vehicle and company', async () => {
+    const { scenario, play, logbook, listTrips } = await createRecordingDevice();
+    const defaults = { vehicleId: addVehicle(logbook).id, companyId: addCompany(logbook).id };
+    updatePreferences(logbook, { defaultVehicleId: defaults.vehicleId, defaultCompanyId: defaults.companyId });
+    await play(scenario.move(3, 50).rest(7));
+    expect(listTrips()).toMatchObject([defaults]);
+  });
+
+  test('stores the simplified route', async () => {
+    const { scenario, play, listTrips } = await createRecordingDevice();
+    await play(scenario.move(2, 50).move(2, 50, { heading: 'north' }).rest(7));
+    expect(listTrips().map(({ simplifiedRoute }) => decodeRoute(simplifiedRoute).length)).toEqual([3]);
+  });
+
+  test('logs its change to draft', async () => {
+    const { scenario, play, logbook, listTrips } = await createRecordingDevice();
+    await play(scenario.move(3, 50).rest(7));
+    const entries = listTrips().flatMap((trip) => listChangeLogEntries(logbook, trip));
+    expect(entries).toMatchObject([{ field: 'status', oldValue: 'recording', newValue: 'draft' }]);
+  });
+
+  test('shows a notification that opens it', async () => {
+    const { scenario, play, services, listTrips } = await createRecordingDevice();
+    await play(scenario.move(5, 50).rest(7));
+    expect([...services.notifications.shown.values()]).toMatchObject([
+      { title: 'Trip saved: 5.0\u00a0km in 6\u00a0min', target: { type: 'trip', tripId: listTrips()[0]?.id } },
+    ]);
+  });
+
+  test('is not recorded while auto-detect is off', async () => {
+    const { scenario, play, logbook, listTrips } = await createRecordingDevice();
+    updatePreferences(logbook, { autoDetect: false });
+    await play(scenario.move(3, 50).rest(7));
+    expect(listTrips()).toEqual([]);
+  });
+
+  test('is recorded while the keychain is locked', async () => {
+    const { scenario, play, services, runtime, listTripKm } = await createRecordingDevice();
+    services.secureStore.isLocked = true;
+    await play(scenario.move(3, 50).rest(7));
+    expect(listTripKm()).toEqual([3]);
+    expect(runtime.sessionStore.getState()).toMatchObject({ isExpired: false, user: { email: 'lena@example.com' } });
+  });
+
+  test('keeps both UTC offsets and its true duration across the change to summer time', async () => {
+    const startTime = Date.parse('2027-03-28T01:49:00+01:00');
+    const { scenario, play, listTrips } = await createRecordingDevice({ startTime });
+    await play(scenario.move(20, 60).skip(40).rest(1));
+    const expectedTimes = { startAt: startTime + MINUTE_MS, endAt: startTime + 21 * MINUTE_MS };
+    expect(listTrips()).toMatchObject([{ ...expectedTimes, startUtcOffsetMinutes: 60, endUtcOffsetMinutes: 120 }]);
+  });
+
+  test('across New Year belongs to the old year only', async () => {
+    const { scenario, play, logbook } = await createRecordingDevice({
+      startTime: Date.parse('2026-12-31T23:39+01:00'),
+    });
+    await play(scenario.move(40, 60, { intervalMs: 20_000 }).rest(7));
+    expect(logbook.database.queryRows('SELECT local_date FROM trips')).toEqual([{ local_date: '2026-12-31' }]);
+  });
+});
+
+describe('a manual trip', () => {
+  test('outlasts a long stop and takes its times from the button', async () => {
+    const { scenario, play, workspace, services } = await createRecordingDevice();
+    await play(scenario);
+    const startAt = services.clock.getTime();
+    await workspace.recorder.startTrip();
+    await play(scenario.move(2, 50).rest(40, { intervalMs: 30_000 }).move(2, 50).rest(1));
+    expect(await workspace.recorder.stopTrip()).toMatchObject({
+      status: 'draft',
+      gpsKm: 4,
+      startAt,
+      endAt: scenario.time,
+    });
+  });
+
+  test('counts movement below the detection speed', async () => {
+    const { scenario, play, workspace } = await createRecordingDevice();
+    await workspace.recorder.startTrip();
+    await play(scenario.move(2, 8));
+    expect(await workspace.recorder.stopTrip()).toMatchObject({ gpsKm: 2 });
+  });
+
+  test('under the minimum length leaves nothing behind', async () => {
+    const { scenario, play, workspace, listTrips } = await createRecordingDevice();
+    await workspace.recorder.startTrip();
+    await play(scenario.move(0.3, 10).rest(2));
+    expect(await workspace.recorder.stopTrip()).toBeNull();
+    expect(listTrips()).toEqual([]);
+  });
+
+  test('that is started during a drive keeps the departure', async () => {
+    const { scenario, play, workspace } = await createRecordingDevice();
+    await play(scenario.move(0.5, 50));
+    await workspace.recorder.startTrip();
+    await play(scenario.move(2, 50));
+    expect(await workspace.recorder.stopTrip()).toMatchObject({ gpsKm: 2.5 });
+  });
+
+  test('runs location updates only for its duration while auto-detect is off', async () => {
+    const { workspace, logbook, services } = await createRecordingDevice();
+    updatePreferences(logbook, { autoDetect: false });
+    await workspace.recorder.startTrip();
+    expect(services.location.request?.mode).toBe('tracking');
+    await workspace.recorder.stopTrip();
+    expect(services.location.request).toBeNull();
+  });
+
+  test('reports its live distance without the delay of the reordering', async () => {
+    const { scenario, play, workspace } = await createRecordingDevice();
+    await workspace.recorder.startTrip();
+    await play(scenario.move(1, 50));
+    expect(workspace.recorder.status.getState().liveTrip?.distanceMeters).toBeCloseTo(1000, -1);
+  });
+});
+
+describe('a gap during which the app is opened', () => {
+  async function driveIntoTunnel() {
+    const device = await createRecordingDevice();
+    await device.play(device.scenario.move(3, 80).skip(6, 8));
+    await device.workspace.recorder.refresh();
+    return { ...device, draftId: device.listTrips()[0]?.id ?? '' };
+  }
+
+  test('continues the unedited draft under the same ID', async () => {
+    const { scenario, play, workspace, draftId, listTrips } = await driveIntoTunnel();
+    await workspace.recorder.addresses.resolveAddresses();
+    await play(scenario.move(3, 80).rest(7));
+    expect(listTrips()).toMatchObject([{ id: draftId, status: 'draft', gpsKm: 14, endAddress: '' }]);
+  });
+
+  test('leaves an edited draft alone and saves the rest as a second trip', async () => {
+    const { scenario, play, logbook, draftId, listTrips } = await driveIntoTunnel();
+    await play(scenario.move(1, 80));
+    editTrip(logbook, draftId, { purpose: 'Workshop' });
+    await play(scenario.move(2, 80).rest(7));
+    expect(listTrips()).toMatchObject([{ id: draftId, gpsKm: 3, purpose: 'Workshop' }, { gpsKm: 11 }]);
+  });
+
+  test('does not bring back a deleted draft', async () => {
+    const { scenario, play, logbook, draftId, listTripKm } = await driveIntoTunnel();
+    deleteTrip(logbook, draftId);
+    await play(scenario.move(3, 80).rest(7));
+    expect(listTripKm()).toEqual([11]);
+  });
+});
+
+describe('persistence', () => {
+  test('a restart between any two fixes does not change the result', async () => {
+    async function recordWithRestarts(restartIndexes: number[]) {
+      const { scenario, services, restartRecorder, listTrips } = await createRecordingDevice();
+      const { fixes } = scenario
+        .move(2, 50)
+        .rest(7, { intervalMs: 20_000 })
+        .move(1, 40)
+        .rest(7, { intervalMs: 20_000 });
+      for (const [index, fix] of fixes.entries()) {
+        if (restartIndexes.includes(index)) restartRecorder();
+        await deliverFixes(services, [fix]);
+      }
+      return listTrips().map(({ startAt, endAt, gpsKm, simplifiedRoute }) => [startAt, endAt, gpsKm, simplifiedRoute]);
+    }
+    const expectedTrips = await recordWithRestarts([]);
+    expect(expectedTrips).toHaveLength(2);
+    await fc.assert(
+      fc.asyncProperty(fc.array(fc.nat(100), { minLength: 20 }), async (restartIndexes) => {
+        expect(await recordWithRestarts(restartIndexes)).toEqual(expectedTrips);
+      }),
+      { seed: 5, numRuns: 8 },
+    );
+  });
+
+  test('a process that is dead from km 2 to km 4 records one trip', async () => {
+    const { scenario, play, restartRecorder, listTripKm } = await createRecordingDevice();
+    await play(scenario.move(2, 50).skip(2.4, 2));
+    restartRecorder();
+    await play(scenario.move(2, 50).rest(7));
+    expect(listTripKm()).toEqual([6]);
+  });
+
+  test('a checkpoint neither syncs nor uses a free trip', async () => {
+    const { scenario, play, logbook, listTrips } = await createRecordingDevice();
+    await play(scenario.move(5, 50));
+    expect(listTrips().map(({ id, status }) => [status, hasUnsentTripChange(logbook, id)])).toEqual([
+      ['recording', false],
+    ]);
+    expect(getEntitlement(logbook).freeTripsLeft).toBe(20);
+  });
+
+  test('checkpoints are written at most twice a minute', async () => {
+    const { scenario, play, logbook } = await createRecordingDevice();
+    const versionBefore = logbook.changes.getState().version;
+    await play(scenario.move(10, 60));
+    expect(logbook.changes.getState().version - versionBefore).toBeLessThanOrEqual(20);
+  });
+
+  test('the checkpoint becomes a draft if the system purges the recording database', async () => {
+    const { scenario, play, services, workspace, restartRecorder, listTrips } = await createRecordingDevice();
+    await play(scenario.move(3, 50).move(3, 50, { heading: 'north' }).rest(2));
+    deleteRecordingDatabase(services.databases, workspace.user.id);
+    restartRecorder();
+    await workspace.recorder.refresh();
+    expect(listTrips()).toMatchObject([{ status: 'draft', gpsKm: expect.closeTo(6, 0) }]);
+    expect(decodeRoute(listTrips()[0]?.simplifiedRoute ?? '').at(-1)?.lat).toBeCloseTo(scenario.position.lat, 2);
+  });
+
+  test('a trip that the logbook failed to store is saved once by the next step', async () => {
+    const { scenario, play, logbook, workspace, listTrips } = await createRecordingDevice();
+    await play(scenario.move(3, 50).skip(10));
+    logbook.database.executeScript('PRAGMA query_only = ON');
+    await expect(workspace.recorder.refresh()).rejects.toThrow('readonly');
+    logbook.database.executeScript('PRAGMA query_only = OFF');
+    await workspace.recorder.refresh();
+    await workspace.recorder.refresh();
+    expect(listTrips()).toMatchObject([{ status: 'draft', gpsKm: 3 }]);
+  });
+
+  test('the waypoints of a deleted trip are removed at the next launch', async () => {
+    const { scenario, play, logbook, workspace, restartRecorder, listTrips } = await createRecordingDevice();
+    await play(scenario.move(2, 50).rest(7).move(2, 50).rest(7));
+    const [deletedId = '', keptId = ''] = listTrips().map(({ id }) => id);
+    deleteTrip(logbook, deletedId);
+    restartRecorder();
+    await workspace.recorder.refresh();
+    expect(workspace.recorder.listWaypoints([deletedId])).toEqual([]);
+    expect(workspace.recorder.listWaypoints([keptId]).length).toBeGreaterThan(20);
+  });
+
+  test('signing out saves the open trip, stops the updates and cancels the notifications', async () => {
+    const { scenario, play, runtime, services, listTrips } = await createRecordingDevice();
+    await play(scenario.move(3, 50));
+    await runtime.account.signOut();
+    expect(listTrips()).toMatchObject([{ status: 'draft', gpsKm: 3 }]);
+    expect(services.location.request).toBeNull();
+    expect(services.notifications.scheduled.size).toBe(0);
+  });
+
+  test('deleting the user’s data removes the recording database', async () => {
+    const { runtime, services, workspace } = await createRecordingDevice();
+    await runtime.account.signOut();
+    await deleteWorkspaceData(services, workspace.user.id);
+    expect([...services.databases.exportFiles().keys()]).toEqual(['device']);
+  });
+});

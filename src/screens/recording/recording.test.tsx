@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import times from 'lodash/times';
+import { DRIVES } from '../../../dev/drives/drives';
+import { replayDrive } from '../../../dev/drives/replayDrive';
+import { addTrip, createTestDevice } from '../../../test/fixtures';
+import { createRecordingDevice } from '../../../test/recordingDevice';
+import { renderApp } from '../../../test/renderApp';
+import { getPreferences, updatePreferences } from '../../logbook/preferences';
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+test('acceptance check 7: the notification about an unsaved drive opens the paywall at a cold start', async () => {
+  const device = await createTestDevice();
+  times(20, () => addTrip(device.logbook));
+  await replayDrive(device.services, device.runtime, DRIVES.town);
+  device.services.notifications.tap('freeLimitReached');
+  await renderApp(device);
+  expect(await screen.findByRole('heading', { name: /Subscription|Premium/ })).toBeOnTheScreen();
+});
+
+test('onboarding asks for the permissions in turn', async () => {
+  const device = await createTestDevice();
+  updatePreferences(device.logbook, { hasSeenPermissions: false });
+  device.services.permissions.reset();
+  await renderApp(device);
+  await pressButton('Allow');
+  expect(screen.getByRole('button', { name: 'Continue without recording' })).toBeOnTheScreen();
+  await pressButton('Allow');
+  await pressButton('Open settings');
+  await pressButton('Allow');
+  expect(screen.getAllByText('Allowed')).toHaveLength(4);
+  await pressButton('Continue');
+  expect(await screen.findByText('Auto-detect on')).toBeOnTheScreen();
+});
+
+test('a permission that was revoked in the background shows the banner on return', async () => {
+  const { services } = await createTestDevice();
+  await renderApp({ services });
+  await act(async () => services.appState.setForeground(false));
+  services.permissions.setStates({ backgroundLocation: 'denied' });
+  await act(async () => services.appState.setForeground(true));
+  expect(screen.getByText('Recording is off')).toBeOnTheScreen();
+});
+
+test('a manual trip shows its live km and is saved by Stop', async () => {
+  const device = await createRecordingDevice();
+  await renderApp(device);
+  await pressButton('Start trip');
+  expect(screen.getByText('Waiting for GPS …')).toBeOnTheScreen();
+  await act(() => device.play(device.scenario.move(1.2, 50)));
+  expect(screen.getByText('1.2 km')).toBeOnTheScreen();
+  await pressButton('Stop trip');
+  expect(screen.getByText('Trip saved: 1.2 km')).toBeOnTheScreen();
+});
+
+test('stopping a manual trip under the minimum length says so', async () => {
+  await renderApp(await createTestDevice());
+  await pressButton('Start trip');
+  await pressButton('Stop trip');
+  expect(screen.getByText('Not saved: the trip was shorter than your minimum of 0.5 km.')).toBeOnTheScreen();
+});
+
+test('switching auto-detect off stops the location updates', async () => {
+  const device = await createTestDevice();
+  await renderApp(device);
+  await pressButton(/^Auto-detect on/);
+  await act(async () => fireEvent.press(screen.getByRole('switch', { name: /^Auto-detect trips/ })));
+  expect(getPreferences(device.logbook).autoDetect).toBe(false);
+  expect(device.services.location.request).toBeNull();
+});
