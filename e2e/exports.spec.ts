@@ -87,18 +87,27 @@ test('a CSV contains drafts only once "Finalised only" is off', async ({ app, pa
   await selectFormat(page, 'CSV');
   await expect(app.getText('Nothing to export')).toBeVisible();
   await app.checkScreen('exports-empty');
+  await app.pressButton(/^Excel language/);
+  await app.checkScreen('exports-language');
+  await page.getByRole('radio', { name: 'German' }).click();
 
   await page.getByRole('switch', { name: 'Finalised only' }).click();
   const { bytes } = await shareFile(page);
 
-  expect(parseCsv(bytes.toString(), ',')).toMatchObject([{ Status: 'Draft', 'Distance (km)': '10.0' }]);
+  expect(parseCsv(bytes.toString())).toMatchObject([{ Status: 'Entwurf', 'Strecke (km)': '10,0' }]);
 });
 
 test('a failed export says so, and can be repeated', async ({ app, page }) => {
   const setStorageFull = (isFull: boolean) =>
     page.evaluate((value) => void (window.wegbuch.services.files.isStorageFull = value), isFull);
-  await app.openWithRecords(({ logbook }) => addFinalisedTrip(logbook));
+  await app.openWithRecords(({ logbook, company }) => {
+    savePlainRecord(logbook, 'companies', { ...company, postalAddress: '' });
+    addFinalisedTrip(logbook);
+  });
   await app.openTab('Exports');
+  await selectFormat(page, 'Receipt PDF');
+  await app.checkScreen('exports-receipt');
+  await selectFormat(page, 'PDF logbook');
   await app.checkScreen('exports-logbook');
   await setStorageFull(true);
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getReceiptNumber, getTripDocumentNumber } from './documentNumbers';
 
 const TRIP_IDS = ['3f9a1c07-b2d4-4e6f-8a1b-9c0d2e3f4a5b', '00000000-0000-4000-8000-000000000001'];

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sum from 'lodash/sum';
 import { addFinalisedTrip, exportText, getPageTexts, parseCsv, parseDatev, runExport } from '../../test/exportFixtures';
 import { addCompany, addVehicle, createTestDevice } from '../../test/fixtures';

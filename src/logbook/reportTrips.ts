@@ -55,7 +55,7 @@ function selectTrips<Row extends ReportTrip>(logbook: Logbook, range: DateRange,
   const jsonMembers = fields.map((field) => `'${field}', ${FIELD_EXPRESSIONS[field] ?? snakeCase(field)}`).join(', ');
   // One JSON value crosses from SQLite to JavaScript several times faster than thousands of rows.
   const [row] = logbook.database.queryRows<{ trips: string }>(
-    `SELECT json_group_array(json_object(${jsonMembers}) ORDER BY local_date, start_at, id) AS trips
+    `SELECT json_group_array(json_object(${jsonMembers}) ORDER BY local_date, start_at, rowid) AS trips
      FROM trips WHERE local_date BETWEEN ? AND ? AND status <> 'recording'`,
     [range.from, range.to],
   );

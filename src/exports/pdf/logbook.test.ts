@@ -92,6 +92,22 @@ test('relates each category’s share to all km, including omitted ones', async 
   );
 });
 
+test('gives the business share as a minimum while trips are omitted', async () => {
+  addTripOnDay(4, { odoStart: 1000, odoEnd: 1010 });
+  addTripOnDay(5, { status: 'reviewed' });
+
+  const [cover] = await exportPages();
+
+  expect(cover).toContain('VW Golf · MS-LB 204 1,000 1,020* 20.0 – at least 50.0 %');
+});
+
+test('keeps the odometer ascending for trips that start at the same time', async () => {
+  addTripOnDay(4, { id: 'ffffffff-0000-4000-8000-000000000000', odoStart: 1000, odoEnd: 1010 });
+  addTripOnDay(4);
+
+  expect((await exportPages())[1]).toMatch(/1,000 1,010 .* 1,010\* 1,020\*/);
+});
+
 test('gives a vehicle one table of totals per year', async () => {
   addFinalisedTrip(logbook, { startTime: '2026-12-30T09:00+01:00' });
   addTripOnDay(4);

@@ -40,7 +40,9 @@ function layOutVehicles(context: DocumentContext, records: VehicleRecord[]): Blo
   const texts = t('exports.logbook.vehicles', { returnObjects: true });
   const headingTexts = [texts.title, texts.odoStart, texts.odoEnd, texts.km, texts.differences, texts.businessShare];
   const rows = records.flatMap(({ vehicle, trips, gaps, odometer }) => {
-    const businessGroup = groupTripsWithShares(context, trips).find(({ name }) => name === 'business');
+    const groups = groupTripsWithShares(context, trips);
+    const share = format.formatShare(groups.find(({ name }) => name === 'business')?.sharePermille ?? 0);
+    const mayBeHigher = groups.some(({ name }) => name === 'omitted' || name === 'unclassified');
     const differenceKm = sumBy(gaps, 'differenceKm');
     const rowTexts = [
       formatVehicle(vehicle),
@@ -48,7 +50,7 @@ function layOutVehicles(context: DocumentContext, records: VehicleRecord[]): Blo
       format.formatOdometer(odometer.endKm, odometer.isEndComputed),
       format.formatKm(sumTrips(trips).kmTenths),
       gaps.length === 0 ? '–' : `${differenceKm > 0 ? '+' : ''}${format.formatNumber(differenceKm)} km`,
-      format.formatShare(businessGroup?.sharePermille ?? 0),
+      mayBeHigher ? t('exports.logbook.vehicles.minimumShare', { share }) : share,
     ];
     return layOutTextRow(TOTALS_COLUMNS, rowTexts, 'regular', 'ruled');
   });
@@ -90,7 +92,8 @@ function layOutNotes({ t, options }: DocumentContext): Block[] {
 }
 
 export function formatVehicle({ name, plate }: VehicleRecord['vehicle']): string {
-  return plate === '' ? name : `${name} · ${plate}`;
+  // This is repeated on every page, so pasted line breaks must not make it tall.
+  return (plate === '' ? name : `${name} · ${plate}`).replace(/\s+/g, ' ');
 }
 
 /** Lays out the first page of the PDF logbook: what it covers, its totals, and how to read it. */

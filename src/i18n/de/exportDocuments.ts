@@ -70,6 +70,7 @@ export const exportDocuments: typeof english = {
       km: 'Erfasste km',
       differences: 'Abweichung zum Tacho',
       businessShare: 'Geschäftlicher Anteil',
+      minimumShare: 'mindestens {{share}}',
     },
     selection: 'Umfang',
     finalisedTrips: 'Nur abgeschlossene Fahrten',

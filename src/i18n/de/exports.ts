@@ -15,6 +15,7 @@ export const exportsTexts: typeof english = {
   languages: { de: 'Deutsch', en: 'Englisch' },
   csvDialects: { de: 'Semikolons und Dezimalkomma: 23,8', en: 'Kommas und Dezimalpunkt: 23.8' },
   finalisedOnly: 'Nur abgeschlossene',
+  always: 'Immer',
   showPrivateDetails: 'Private Adressen',
   bookingCount_one: '{{count}} Buchung',
   bookingCount_other: '{{count, number}} Buchungen',
@@ -60,6 +61,7 @@ export const exportsTexts: typeof english = {
   empty: {
     title: 'Nichts zu exportieren',
     trips: 'Keine Fahrt passt zu dieser Auswahl. Wähle einen anderen Zeitraum oder eine andere Firma.',
+    notFinalised: 'Schließe zuerst deine Fahrten ab, oder wähle einen anderen Zeitraum.',
     business: 'Keine Geschäftsfahrt passt zu dieser Auswahl. Wähle einen anderen Zeitraum oder eine andere Firma.',
   },
   create: 'Erstellen und teilen',

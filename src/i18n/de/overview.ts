@@ -3,7 +3,7 @@ import type { overview as english } from '../en/overview';
 export const overview: typeof english = {
   period: {
     label: 'Zeitraum',
-    kinds: { month: 'Monat', quarter: 'Quartal', year: 'Jahr', custom: 'Eigener' },
+    kinds: { month: 'Monat', quarter: 'Quartal', year: 'Jahr', custom: 'Individuell' },
     previous: { month: 'Voriger Monat', quarter: 'Voriges Quartal', year: 'Voriges Jahr' },
     next: { month: 'Nächster Monat', quarter: 'Nächstes Quartal', year: 'Nächstes Jahr' },
     quarterName: '{{quarter}}. Quartal {{year}}',
@@ -12,7 +12,7 @@ export const overview: typeof english = {
   },
   company: { label: 'Firma', all: 'Alle Firmen', archived: 'Archiviert' },
   expenses: 'Berechnete Kosten',
-  disclaimer: 'Nach deinen Sätzen · Keine garantierte Erstattung',
+  disclaimer: 'Keine garantierte Erstattung',
   distance: 'Strecke',
   trips: 'Fahrten',
   tripCount_one: '{{count}} Fahrt',

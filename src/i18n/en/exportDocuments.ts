@@ -68,6 +68,7 @@ export const exportDocuments = {
       km: 'Recorded km',
       differences: 'Odometer differences',
       businessShare: 'Business share',
+      minimumShare: 'at least {{share}}',
     },
     selection: 'Contains',
     finalisedTrips: 'Finalised trips only',

@@ -14,6 +14,7 @@ export const exportsTexts = {
   languages: { de: 'German', en: 'English' },
   csvDialects: { de: 'Semicolons and decimal comma: 23,8', en: 'Commas and decimal point: 23.8' },
   finalisedOnly: 'Finalised only',
+  always: 'Always',
   showPrivateDetails: 'Private addresses',
   bookingCount_one: '{{count}} booking',
   bookingCount_other: '{{count, number}} bookings',
@@ -58,6 +59,7 @@ export const exportsTexts = {
   empty: {
     title: 'Nothing to export',
     trips: 'No trips match these settings. Try another period or company.',
+    notFinalised: 'Finalise your trips first, or choose another period.',
     business: 'No business trips match these settings. Try another period or company.',
   },
   create: 'Create and share',

@@ -41,7 +41,7 @@ export const overview = {
   },
   empty: {
     title: 'No trips in this period',
-    message: 'Choose another period or company. New trips appear here once they have a category.',
+    message: 'Choose another period or company. Trips count once they have a category.',
     unclassifiedTitle: 'Nothing classified yet',
     unclassifiedMessage: 'Give your trips a category to see their kilometres and expenses.',
   },

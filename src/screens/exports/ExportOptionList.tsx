@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/HeroCard';
+import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
@@ -24,6 +25,7 @@ export function ExportOptionList({ options, company, companies, needsOneCompany,
   const isDatev = options.format === 'datev';
   const companyLabel = company && (isDatev ? `${company.name} · ${company.chart}` : company.name);
   const periodProps = { period: options.range, onChange: (range: Period) => updateOptions({ range }) };
+  const languageTitle = t(options.format === 'csv' ? 'exports.spreadsheetLanguage' : 'exports.language');
   const languageOptions = LANGUAGES.map((language) => ({
     value: language,
     label: t(`exports.languages.${language}`),
@@ -45,17 +47,24 @@ export function ExportOptionList({ options, company, companies, needsOneCompany,
         />
         {!isDatev && (
           <ListRow
-            title={t(options.format === 'csv' ? 'exports.spreadsheetLanguage' : 'exports.language')}
+            title={languageTitle}
             value={t(`exports.languages.${options.language}`)}
             onPress={() => setOpenSheet('language')}
           />
         )}
-        <SwitchRow
-          title={t('exports.finalisedOnly')}
-          value={options.finalisedOnly || isDatev}
-          disabled={isDatev}
-          onChange={(finalisedOnly) => updateOptions({ finalisedOnly })}
-        />
+        {isDatev ? (
+          <ListRow
+            title={t('exports.finalisedOnly')}
+            value={t('exports.always')}
+            accessory={<Icon name="lock-closed" size={16} color="muted" />}
+          />
+        ) : (
+          <SwitchRow
+            title={t('exports.finalisedOnly')}
+            value={options.finalisedOnly}
+            onChange={(finalisedOnly) => updateOptions({ finalisedOnly })}
+          />
+        )}
         {options.format === 'logbook' && (
           <SwitchRow
             title={t('exports.showPrivateDetails')}
@@ -88,7 +97,7 @@ export function ExportOptionList({ options, company, companies, needsOneCompany,
       />
       <OptionSheet
         visible={openSheet === 'language'}
-        title={t(options.format === 'csv' ? 'exports.spreadsheetLanguage' : 'exports.language')}
+        title={languageTitle}
         options={languageOptions}
         value={options.language}
         onChange={(language) => updateOptions({ language })}

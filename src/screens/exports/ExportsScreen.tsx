@@ -6,9 +6,8 @@ import { Metric } from '../../components/Metric';
 import { Notice } from '../../components/Notice';
 import { TabScreen } from '../../components/TabScreen';
 import { findDatevViolations } from '../../domain/datevAccounts';
-import type { Totals } from '../../domain/totals';
 import { isAccountingFormat, type ExportFormat } from '../../exports/exportOptions';
-import { getExportSummary } from '../../exports/tripSelection';
+import { getExportSummary, type ExportSummary } from '../../exports/tripSelection';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { CompanyNotice } from './CompanyNotice';
@@ -26,11 +25,13 @@ const COUNT_KEYS = {
   receipt: 'exports.businessTripCount',
 } as const;
 
-function IncludedTotals({ format, totals }: { format: ExportFormat; totals: Totals }) {
+function IncludedTotals({ format, summary }: { format: ExportFormat; summary: ExportSummary }) {
   const { t } = useTranslation();
   const { formatCents, formatKm } = useFormat();
+  const totals = summary.included;
   if (totals.tripCount === 0) {
-    const message = t(isAccountingFormat(format) ? 'exports.empty.business' : 'exports.empty.trips');
+    const noMatchKey = isAccountingFormat(format) ? 'exports.empty.business' : 'exports.empty.trips';
+    const message = t(summary.excludedCounts.notFinalised ? 'exports.empty.notFinalised' : noMatchKey);
     return <Notice tone="neutral" title={t('exports.empty.title')} message={message} />;
   }
   return (
@@ -57,7 +58,7 @@ export function ExportsScreen() {
       <ExportOptionList {...form} />
       {company && <CompanyNotice company={company} format={options.format} />}
       <SelectionNotices options={options} updateOptions={updateOptions} summary={summary} />
-      <IncludedTotals format={options.format} totals={summary.included} />
+      <IncludedTotals format={options.format} summary={summary} />
       <Button
         icon="share-outline"
         label={t(step ? `exports.steps.${step}` : 'exports.create')}

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { getCalendarPeriod, type Period } from '../../domain/periods';
 import { DEFAULT_EXPORT_SWITCHES, isAccountingFormat, type ExportOptions } from '../../exports/exportOptions';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { useLogbook } from '../../hooks/useRuntime';
+import { useToday } from '../../hooks/useToday';
 import { resolveLanguage } from '../../i18n/createI18n';
-import { getToday } from '../../logbook/logbook';
 import { findTripDefaults } from '../../logbook/preferences';
 import { listPlainRecords } from '../../logbook/records';
 
@@ -16,7 +15,7 @@ export interface ExportFormValues extends ExportOptions {
 /** Holds the user's choices. What the user has not chosen follows the app's language and the default company. */
 export function useExportForm() {
   const { i18n } = useTranslation();
-  const logbook = useLogbook();
+  const today = useToday();
   const companies = useLogbookQuery(listPlainRecords<'companies'>, 'companies');
   const defaultCompanyId = useLogbookQuery(findTripDefaults)?.companyId ?? null;
   const [choices, setChoices] = useState<Partial<ExportFormValues>>({});
@@ -25,7 +24,7 @@ export function useExportForm() {
   const needsOneCompany = isAccountingFormat(format) || companies.length === 1;
   const options: ExportFormValues = {
     ...DEFAULT_EXPORT_SWITCHES,
-    range: getCalendarPeriod('month', getToday(logbook)),
+    range: getCalendarPeriod('month', today),
     language: resolveLanguage(i18n.language),
     ...choices,
     format,

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { DateField } from '../../components/DateField';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { changePeriodBound, changePeriodKind, PERIOD_KINDS, type Period } from '../../domain/periods';
-import { useLogbook } from '../../hooks/useRuntime';
-import { getToday } from '../../logbook/logbook';
+import { useToday } from '../../hooks/useToday';
 
 export interface PeriodProps {
   period: Period;
@@ -16,14 +15,14 @@ const PERIOD_BOUNDS = ['from', 'to'] as const;
 /** Chooses month, quarter, year or custom, and the two dates of a custom period. */
 export function PeriodKindPicker({ period, onChange }: PeriodProps) {
   const { t } = useTranslation();
-  const logbook = useLogbook();
+  const today = useToday();
   return (
     <>
       <SegmentedControl
         label={t('overview.period.label')}
         options={PERIOD_KINDS.map((kind) => ({ value: kind, label: t(`overview.period.kinds.${kind}`) }))}
         value={period.kind}
-        onChange={(kind) => onChange(changePeriodKind(period, kind, getToday(logbook)))}
+        onChange={(kind) => onChange(changePeriodKind(period, kind, today))}
       />
       {period.kind === 'custom' && (
         <View className="flex-row flex-wrap gap-3">

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { getCalendarPeriod, type CalendarPeriodKind } from '../../domain/periods';
-import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useServices } from '../../hooks/useRuntime';
-import { getToday } from '../../logbook/logbook';
+import { useToday } from '../../hooks/useToday';
 import type { PeriodProps } from './PeriodKindPicker';
 import { usePeriodLabel } from './usePeriodLabel';
 
@@ -13,7 +12,7 @@ import { usePeriodLabel } from './usePeriodLabel';
 export function PeriodStepper({ period, onChange }: PeriodProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const today = useLogbookQuery(getToday);
+  const today = useToday();
   const getPeriodLabel = usePeriodLabel();
   const { kind } = period;
 
