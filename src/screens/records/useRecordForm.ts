@@ -1,6 +1,7 @@
 import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
 import pickBy from 'lodash/pickBy';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -22,6 +23,7 @@ export function useRecordForm<Values extends Record<string, unknown>, Fields ext
   options: RecordFormOptions<Values, Fields>,
 ) {
   const { schema, saveFields, staysOpen } = options;
+  const { language } = useTranslation().i18n;
   const { haptics } = useServices();
   const showError = useErrorToast();
   const [initialValues] = useState(options.initialValues);
@@ -58,6 +60,11 @@ export function useRecordForm<Values extends Record<string, unknown>, Fields ext
   });
   const hasChanges = useStore(form.store, (state) => !state.isDefaultValue);
   const guard = useLeaveGuard(hasChanges && !staysOpen);
+
+  // The stored messages are translated, so a language change has to produce them again.
+  useEffect(() => {
+    if (form.state.submissionAttempts > 0) void form.validate('change');
+  }, [form, language]);
 
   return { form, inputs, guard };
 }
