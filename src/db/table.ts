@@ -1,5 +1,9 @@
+import chunk from 'lodash/chunk';
 import snakeCase from 'lodash/snakeCase';
 import type { Database, SqlValue } from '../services/database';
+
+/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
+const MAX_ROWS_PER_STATEMENT = 200;
 
 type FieldType = 'text' | 'number' | 'timestamp' | 'boolean' | 'json';
 
@@ -8,7 +12,7 @@ export interface Table<Entity> {
   name: string;
   fields: Record<keyof Entity, FieldType>;
   selectSql: string;
-  upsertSql: string;
+  buildUpsertSql(rowCount: number): string;
   encodeRow(entity: Entity): SqlValue[];
   decodeRow(row: Record<string, SqlValue>): Entity;
 }
@@ -34,12 +38,15 @@ export function defineTable<Entity extends { id: string }>(
   const fieldEntries = Object.entries(fields) as [keyof Entity & string, FieldType][];
   const columns = [...Object.keys(fields).map(snakeCase), ...Object.keys(computedColumns)];
   const assignments = columns.filter((column) => column !== 'id').map((column) => `${column} = excluded.${column}`);
+  const insertClause = `INSERT INTO ${name} (${columns.join(', ')})`;
+  const rowPlaceholder = `(${columns.map(() => '?').join(',')})`;
+  const conflictClause = `ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
   return {
     name,
     fields,
     selectSql: `SELECT ${fieldEntries.map(([field]) => `${snakeCase(field)} AS ${field}`).join(', ')} FROM ${name}`,
-    upsertSql: `INSERT INTO ${name} (${columns.join(', ')}) VALUES (${columns.map(() => '?').join(', ')})
-      ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`,
+    buildUpsertSql: (rowCount) =>
+      `${insertClause} VALUES ${Array(rowCount).fill(rowPlaceholder).join(',')} ${conflictClause}`,
     encodeRow: (entity) => [
       ...fieldEntries.map(([field, type]) => encodeValue(type, entity[field])),
       ...Object.values(computedColumns).map((computeValue) => computeValue(entity)),
@@ -64,7 +71,14 @@ export function findRecord<Entity>(database: Database, table: Table<Entity>, id:
 }
 
 export function upsertRecord<Entity>(database: Database, table: Table<Entity>, entity: Entity): void {
-  database.runStatement(table.upsertSql, table.encodeRow(entity));
+  database.runStatement(table.buildUpsertSql(1), table.encodeRow(entity));
+}
+
+/** Faster than `upsertRecord` in a loop, which spends most of its time preparing statements. */
+export function upsertRecords<Entity>(database: Database, table: Table<Entity>, entities: Entity[]): void {
+  for (const batch of chunk(entities, MAX_ROWS_PER_STATEMENT)) {
+    database.runStatement(table.buildUpsertSql(batch.length), batch.flatMap(table.encodeRow));
+  }
 }
 
 export function deleteRecord<Entity>(database: Database, table: Table<Entity>, id: string): void {

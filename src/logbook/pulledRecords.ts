@@ -1,6 +1,7 @@
+import differenceBy from 'lodash/differenceBy';
 import type { Account, Page } from '../api/apiClient';
 import type { Collection, SyncedRecords, TripSet } from '../api/wireFormat';
-import { upsertRecord, type Table } from '../db/table';
+import { upsertRecords, type Table } from '../db/table';
 import { changeLogTable, plainTables } from '../db/tables';
 import type { Trip } from '../domain/trip';
 import { storeAccountPlan } from './entitlement';
@@ -15,32 +16,25 @@ export function storeAccount(logbook: Logbook, { freeTripsUsed, premiumUntil }: 
   storeAccountPlan(logbook, { freeTripsUsed, premiumUntil: premiumUntil === null ? null : Date.parse(premiumUntil) });
 }
 
+function omitUnsent<Entity extends { id: string }>(logbook: Logbook, collection: Collection, records: Entity[]) {
+  const ids = records.map(({ id }) => id);
+  const unsentIds = new Set(findUnsentIds(logbook, collection, ids));
+  return records.filter(({ id }) => !unsentIds.has(id));
+}
+
 function storeTrips(logbook: Logbook, tripSet: TripSet): void {
-  const copies = listTripCopies(tripSet);
-  const ids = copies.map(({ id }) => id);
-  const skippedIds = new Set([
-    ...findUnsentIds(logbook, 'trips', ids),
-    ...listPendingReplacements(logbook).flatMap(({ sources }) => sources.map(({ id }) => id)),
-    ...logbook.database
-      .queryRows<Pick<Trip, 'id'>>("SELECT id FROM trips WHERE status = 'recording'")
-      .map(({ id }) => id),
-  ]);
-  adoptServerCopies(
-    logbook,
-    copies.filter(({ id }) => !skippedIds.has(id)),
+  const copies = omitUnsent(logbook, 'trips', listTripCopies(tripSet));
+  // These trips have a local change, but not necessarily an outbox row of their own.
+  const replacedTrips = listPendingReplacements(logbook).flatMap(({ sources }) => sources);
+  const recordingTrips = logbook.database.queryRows<Pick<Trip, 'id'>>(
+    "SELECT id FROM trips WHERE status = 'recording'",
   );
+  adoptServerCopies(logbook, differenceBy(copies, [...replacedTrips, ...recordingTrips], 'id'));
 }
 
 function storeRecords(logbook: Logbook, collection: Exclude<Collection, 'trips'>, records: { id: string }[]): void {
   const table: Table<{ id: string }> = collection === 'changeLogEntries' ? changeLogTable : plainTables[collection];
-  const unsentIds = new Set(
-    findUnsentIds(
-      logbook,
-      collection,
-      records.map(({ id }) => id),
-    ),
-  );
-  records.filter(({ id }) => !unsentIds.has(id)).forEach((record) => upsertRecord(logbook.database, table, record));
+  upsertRecords(logbook.database, table, omitUnsent(logbook, collection, records));
 }
 
 /**

@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import type { TripSet } from '../api/wireFormat';
-import { findRecord, upsertRecord } from '../db/table';
+import { findRecord, upsertRecords } from '../db/table';
 import { tripsTable, tripTombstonesTable } from '../db/tables';
 import type { Trip, TripTombstone } from '../domain/trip';
 import { commitDraft, logUnappliedText } from './draftCommands';
@@ -34,8 +34,8 @@ export function storeTripCopies({ database }: Logbook, copies: TripCopy[]): void
   const [trips, tombstones] = partition(copies, isTrip);
   database.runStatement('DELETE FROM trip_tombstones WHERE id IN (SELECT value FROM json_each(?))', encodeIds(trips));
   database.runStatement('DELETE FROM trips WHERE id IN (SELECT value FROM json_each(?))', encodeIds(tombstones));
-  trips.forEach((trip) => upsertRecord(database, tripsTable, trip));
-  tombstones.forEach((tombstone) => upsertRecord(database, tripTombstonesTable, tombstone));
+  upsertRecords(database, tripsTable, trips);
+  upsertRecords(database, tripTombstonesTable, tombstones);
 }
 
 /** Deletes the Draft of `tripId`, which is about to be removed, and logs its text under `targetTripId`. */

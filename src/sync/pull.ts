@@ -6,8 +6,10 @@ import { storeAccount, storePage } from '../logbook/pulledRecords';
 import { getCursor } from '../logbook/pullState';
 import type { PullProgress } from './syncStatus';
 
-/** Storing a page blocks the JavaScript thread, so a page of trips is smaller than the server's maximum of 500. */
-const PAGE_SIZE = 200;
+/** Storing a page blocks the JavaScript thread, and a trip costs about four times as much as another record. */
+function getPageSize(collection: Collection): number {
+  return collection === 'trips' ? 125 : 500;
+}
 
 function countPageItems({ records, tombstones }: Page<SyncedRecords[Collection]>): number {
   return records.length + tombstones.length;
@@ -23,7 +25,8 @@ export async function pullCollections(
   const account = await api.getAccount();
   storeAccount(logbook, account);
 
-  const fetchPage = (collection: Collection, since: number) => api.listRecords(collection, { since, limit: PAGE_SIZE });
+  const fetchPage = (collection: Collection, since: number) =>
+    api.listRecords(collection, { since, limit: getPageSize(collection) });
   // The first pages tell the total.
   const firstPages = await Promise.all(
     collections
