@@ -78,6 +78,7 @@ test('typed text survives the end of the process, and warnings show beside their
   await app.setOnline(false);
   await page.getByRole('radio', { name: 'Business' }).click();
   await expect(app.getText('It syncs when you are back online')).toBeVisible();
+  await expect(app.getText('Overlaps this vehicle’s trip from 09:10 to 09:30.')).toBeVisible();
   await app.checkScreen('trip-detail-notices');
   await getField(page, 'Odometer start').fill('48.809');
   await getField(page, 'Odometer end').fill('48.830');
@@ -171,4 +172,28 @@ test('a past trip is added by hand with its return trip', async ({ app, page }) 
   await expect(page.getByTestId('trip-row')).toHaveCount(3);
   await app.pressButton(/^10:00 –/);
   await app.checkScreen('trip-detail-manual');
+});
+
+test('a suggestion is accepted, and a failed save keeps the form', async ({ app, page }) => {
+  await app.openWithRecords(({ logbook }) => {
+    const partnerId = findOrCreatePartner(logbook, 'Kranich Design GmbH').id;
+    const classification = { status: 'reviewed', category: 'business', purpose: 'Jour fixe', partnerId } as const;
+    addTrip(logbook, { ...buildRoute(HOME, CLIENT, '01-08T08:00'), ...classification });
+    addTrip(logbook, RECORDED_TRIP);
+  });
+  await app.pressButton(/^09:00 –/);
+  await app.checkScreen('trip-detail-suggestion');
+  await app.pressButton(/^Accept/);
+  await expect(getField(page, 'Purpose')).toHaveValue('Jour fixe');
+
+  await page.evaluate(() =>
+    window.wegbuch.runtime
+      .getWorkspace()
+      ?.logbook.database.executeScript(
+        "CREATE TRIGGER fail_autosave BEFORE INSERT ON drafts BEGIN SELECT RAISE(FAIL, 'disk is full'); END",
+      ),
+  );
+  await getField(page, 'Purpose').fill('Jour fixe and photo shoot');
+  await expect(page.getByTestId('toast')).toContainText('It is still in the form');
+  await app.checkScreen('trip-detail-save-failed');
 });

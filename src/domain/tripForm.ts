@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from './limits';
 import { parseNumberInput, type NumberInputError, type NumberInputRule } from './numberInput';
 import { normaliseText } from './text';
-import type { TripViolation } from './trip';
+import { findReviewViolations, type Trip, type TripViolation } from './trip';
 
 /** The form's fields as the user typed them. */
 export const tripFormValuesSchema = z.object({
@@ -58,6 +58,10 @@ export const tripFormSchema = tripFormValuesSchema.extend({
 
 export function convertViolationsToErrors(violations: TripViolation[]): TripFormErrors {
   return Object.fromEntries(violations.map(({ field, code }) => [field === 'partnerId' ? 'partnerName' : field, code]));
+}
+
+export function findReviewErrors(trip: Trip): TripFormErrors {
+  return convertViolationsToErrors(findReviewViolations(trip));
 }
 
 /** Splits `draft` into the converted values of its valid fields and the errors of the others. */

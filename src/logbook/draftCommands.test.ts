@@ -107,8 +107,15 @@ test('commitDraft creates no partner', async () => {
   expect(searchPartners(logbook, 'Nordl')).toEqual([]);
 });
 
-test('confirmDraft creates an unknown partner', async () => {
-  const { logbook, trip } = await createTrip();
+test('confirmDraft creates no partner while the purpose is missing', async () => {
+  const { logbook, trip } = await createTrip({ category: 'business' });
+  confirmDraft(logbook, trip.id, { partnerName: 'Nordl' });
+
+  expect(searchPartners(logbook, 'Nordl')).toEqual([]);
+});
+
+test('confirmDraft creates an unknown partner if nothing else is missing', async () => {
+  const { logbook, trip } = await createTrip({ category: 'business', purpose: 'Kickoff' });
   confirmDraft(logbook, trip.id, { partnerName: 'Nordlicht' });
 
   expect(searchPartners(logbook, 'Nordlicht')).toMatchObject([{ id: getTrip(logbook, trip.id).partnerId }]);

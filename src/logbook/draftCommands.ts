@@ -1,5 +1,6 @@
 import chunk from 'lodash/chunk';
 import isEmpty from 'lodash/isEmpty';
+import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
@@ -9,6 +10,7 @@ import { normaliseText } from '../domain/text';
 import { findTripViolations, type Trip, type TripEdit } from '../domain/trip';
 import {
   convertViolationsToErrors,
+  findReviewErrors,
   parseDraft,
   type Draft,
   type TripFormErrors,
@@ -143,11 +145,12 @@ export function commitDraft(logbook: Logbook, tripId: string, draft = readDraft(
   });
 }
 
-/** Like `commitDraft`, for when the user confirms the form: an unknown partner is created. */
+/** Like `commitDraft`, for reviewing or finalising: an unknown partner is created if nothing else prevents that step. */
 export function confirmDraft(logbook: Logbook, tripId: string, draft: Draft): DraftCommitResult {
   return commitChange(logbook, () => {
     const result = commitDraft(logbook, tripId, draft);
-    if (result.errors.partnerName !== 'unknownPartner') return result;
+    const errors = { ...findReviewErrors(getTrip(logbook, tripId)), ...result.errors };
+    if (!isEqual(errors, { partnerName: 'unknownPartner' })) return result;
     findOrCreatePartner(logbook, result.draft.partnerName ?? '');
     return commitDraft(logbook, tripId, result.draft);
   });

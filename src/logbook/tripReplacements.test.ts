@@ -218,6 +218,7 @@ describe('mergeTrips', () => {
     const { logbook, first, second } = await createAdjacentTrips();
     writeDraft(logbook, second.id, { partnerName: 'Nordl' });
 
+    expect(listMergeOptions(logbook, first.id)).toMatchObject([{ blocker: 'unsavedDraft' }]);
     expect(() => mergeTrips(logbook, first.id, second.id)).toThrow(expect.objectContaining({ code: 'unsavedDraft' }));
   });
 

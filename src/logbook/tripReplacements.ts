@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import uniq from 'lodash/uniq';
 import { selectRecords } from '../db/table';
 import { tripsTable } from '../db/tables';
@@ -5,7 +6,8 @@ import { convertKmToTenths, getLegalKmTenths, type Trip } from '../domain/trip';
 import { calculateMergedTrip, findMergeBlocker, type MergeBlocker } from '../domain/tripMerge';
 import { calculateSplitParts, canSplitTrip, type TimedPosition } from '../domain/tripSplit';
 import { appendChangeLogEntry, listFieldChanges } from './changeLog';
-import { commitWholeDraft, getPartnerName } from './draftCommands';
+import { commitWholeDraft, findDraftErrors, getPartnerName } from './draftCommands';
+import { readDraft } from './draftStore';
 import { LogbookError } from './errors';
 import { commitChange, type Logbook } from './logbook';
 import { findTrip, getTripInStatus, replaceTrips } from './tripStore';
@@ -18,7 +20,7 @@ export interface MergeOption {
   /** The trips in chronological order. */
   sources: [Trip, Trip];
   mergedTrip: Trip;
-  blocker: MergeBlocker | undefined;
+  blocker: MergeBlocker | 'unsavedDraft' | undefined;
 }
 
 const ADJACENT_TRIP_CLAUSES: Record<MergeDirection, string> = {
@@ -64,7 +66,9 @@ function findMergeOption(logbook: Logbook, trip: Trip, direction: MergeDirection
   if (!adjacentTrip) return undefined;
   const sources: [Trip, Trip] = direction === 'previous' ? [adjacentTrip, trip] : [trip, adjacentTrip];
   const mergedTrip = calculateMergedTrip(...sources, getPartnerName(logbook, sources[1]));
-  return { direction, adjacentTrip, sources, mergedTrip, blocker: findMergeBlocker(...sources, mergedTrip) };
+  const isDraftValid = isEmpty(findDraftErrors(logbook, adjacentTrip, readDraft(logbook, adjacentTrip.id)));
+  const blocker = findMergeBlocker(...sources, mergedTrip) ?? (isDraftValid ? undefined : 'unsavedDraft');
+  return { direction, adjacentTrip, sources, mergedTrip, blocker };
 }
 
 /** Lists the previous and the next trip of the same vehicle, each with the result of merging it. */

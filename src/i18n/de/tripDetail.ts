@@ -53,6 +53,7 @@ export const tripDetail: typeof english = {
   save: {
     saved: 'Gespeichert',
     incomplete: 'Eingabe offen',
+    finishFirst: 'Vervollständige oder leere zuerst deine offene Eingabe.',
     failed: 'Nicht gespeichert',
     failedToast: 'Deine Änderung konnte nicht gespeichert werden. Sie steht noch im Formular.',
     finalisedElsewhere:
@@ -115,16 +116,17 @@ export const tripDetail: typeof english = {
     title: 'Fahrten verbinden',
     previous: 'Davor · {{day}}',
     next: 'Danach · {{day}}',
-    result: 'Zusammen {{km}}, mit {{stopDuration}} Pause. Zwecke und Notizen beider Fahrten bleiben erhalten.',
+    result: 'Zusammen {{km}} ({{duration}}). Zwecke und Notizen beider Fahrten bleiben erhalten.',
     confirm: {
-      previous: 'Mit voriger Fahrt verbinden',
-      next: 'Mit nächster Fahrt verbinden',
+      previous: 'Mit voriger verbinden',
+      next: 'Mit nächster verbinden',
     },
     emptyTitle: 'Nichts zu verbinden',
     emptyMessage: 'Dieses Fahrzeug hat noch keine weitere Fahrt.',
     blockers: {
       notDraft: 'Nur Entwürfe lassen sich verbinden.',
       overlap: 'Die Fahrten überschneiden sich. Wurde eine Fahrt doppelt aufgezeichnet, lösche eine davon.',
+      unsavedDraft: 'Diese Fahrt hat eine offene Eingabe. Öffne sie und vervollständige oder leere die Eingabe.',
       mixedOrigin: 'Eine von Hand eingetragene Fahrt lässt sich nicht mit einer aufgezeichneten verbinden.',
       odometerMismatch:
         'Die Kilometerstände schließen nicht aneinander an. Ergänze oder leere sie zuerst bei beiden Fahrten.',

@@ -28,8 +28,8 @@ export const tripDetail = {
     label: 'Odometer',
     accept: 'Use {{start}} → {{end}}',
     compare: 'Compare with the dashboard',
-    gpsComparison: '{{odometerKm}} by odometer count for the logbook. GPS measured {{gpsKm}}.',
-    manualComparison: '{{odometerKm}} by odometer count for the logbook. You entered {{gpsKm}}.',
+    gpsComparison: 'The logbook counts {{odometerKm}} by odometer. GPS measured {{gpsKm}}.',
+    manualComparison: 'The logbook counts {{odometerKm}} by odometer. You entered {{gpsKm}}.',
     deviation: 'The distances differ by more than 20\u00a0%',
   },
   appendedNote: {
@@ -49,7 +49,8 @@ export const tripDetail = {
   },
   save: {
     saved: 'Saved',
-    incomplete: 'Open entry',
+    incomplete: 'Unfinished',
+    finishFirst: 'Finish or clear your unfinished entry first.',
     failed: 'Not saved',
     failedToast: 'Your change could not be saved. It is still in the form.',
     finalisedElsewhere: 'This trip was finalised on another device. What you typed is in the change log.',
@@ -108,7 +109,7 @@ export const tripDetail = {
     title: 'Merge trips',
     previous: 'Before · {{day}}',
     next: 'After · {{day}}',
-    result: 'Together {{km}}, with a stop of {{stopDuration}}. Purposes and notes of both are kept.',
+    result: 'Together {{km}} in {{duration}}. Purposes and notes of both are kept.',
     confirm: {
       previous: 'Merge with previous trip',
       next: 'Merge with next trip',
@@ -118,6 +119,7 @@ export const tripDetail = {
     blockers: {
       notDraft: 'Only drafts can be merged.',
       overlap: 'The trips overlap. If one drive was recorded twice, delete one of them.',
+      unsavedDraft: 'This trip has an unfinished entry. Open it and finish or clear it first.',
       mixedOrigin: 'A trip entered by hand cannot be merged with a recorded one.',
       odometerMismatch: 'The odometer values do not join up. Complete or clear them on both trips first.',
       tooLong: 'Together, the notes or the distance would be too long.',

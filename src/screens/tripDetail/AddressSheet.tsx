@@ -12,6 +12,7 @@ import type { Trip } from '../../domain/trip';
 import { getTripPosition, type TripEnd } from '../../domain/tripEnds';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { listPlainRecords } from '../../logbook/records';
+import { getReadOnlyProps, needsSeveralLines } from './fieldProps';
 import type { TripForm } from './useTripForm';
 
 interface AddressSheetProps {
@@ -54,13 +55,15 @@ export function AddressSheet({ trip, tripForm: { form, commitFields }, readOnly,
                 <FormTextField
                   field={field}
                   label={t(`common.tripField.${tripEnd}Address`)}
-                  placeholder={readOnly ? '–' : t('tripDetail.addresses.placeholder')}
+                  placeholder={t('tripDetail.addresses.placeholder')}
                   hint={isLookupPending ? t('tripDetail.addresses.lookupPending') : undefined}
                   characterLimit={LIMITS.shortTextLength}
                   autoCapitalize="words"
                   autoCorrect={false}
                   returnKeyType="done"
-                  readOnly={readOnly}
+                  multiline={needsSeveralLines(trip[`${tripEnd}Address`])}
+                  submitBehavior="blurAndSubmit"
+                  {...(readOnly && getReadOnlyProps(field.state.value))}
                 />
               )}
             </form.Field>

@@ -40,7 +40,7 @@ export function MergeSheet({ tripId, onMerge, onClose }: MergeSheetProps) {
 function MergeOptionCard({ option, onMerge }: { option: MergeOption; onMerge(): void }) {
   const { t } = useTranslation();
   const { formatShortDay, formatDuration, formatKm } = useFormat();
-  const { direction, adjacentTrip, sources, mergedTrip, blocker } = option;
+  const { direction, adjacentTrip, mergedTrip, blocker } = option;
   const day = formatShortDay(getLocalDate(adjacentTrip.startAt, adjacentTrip.startUtcOffsetMinutes));
   return (
     <TripPreviewCard title={t(`tripDetail.merge.${direction}`, { day })} trip={adjacentTrip}>
@@ -52,7 +52,7 @@ function MergeOptionCard({ option, onMerge }: { option: MergeOption; onMerge(): 
           <AppText variant="caption" color="muted" className="my-1">
             {t('tripDetail.merge.result', {
               km: formatKm(getLegalKmTenths(mergedTrip)),
-              stopDuration: formatDuration(sources[1].startAt - sources[0].endAt),
+              duration: formatDuration(mergedTrip.endAt - mergedTrip.startAt),
             })}
           </AppText>
           <Button variant="navy" label={t(`tripDetail.merge.confirm.${direction}`)} onPress={onMerge} />

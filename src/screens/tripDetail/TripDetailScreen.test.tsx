@@ -168,6 +168,15 @@ describe('fields', () => {
     expect(screen.getByText('Markt 3, Warendorf')).toBeOnTheScreen();
   });
 
+  test('the destination can be saved as a location', async () => {
+    const { trip } = await openBusinessTrip();
+    pressButton(/^Addresses/);
+    pressButton('Save destination as location');
+
+    expect(await screen.findByDisplayValue(trip.endAddress)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Save/ })).toBeOnTheScreen();
+  });
+
   test('a note appended to a finalised trip is shown and empties its field', async () => {
     await openBusinessTrip(FINALISED);
     typeText('New note', 'Parking fee paid');

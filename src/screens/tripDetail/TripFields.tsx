@@ -8,6 +8,7 @@ import type { Trip } from '../../domain/trip';
 import type { TripFormErrors, TripFormField } from '../../domain/tripForm';
 import { AppendedNotes } from './AppendedNotes';
 import { CategoryControl } from './CategoryControl';
+import { getReadOnlyProps } from './fieldProps';
 import { OdometerFields } from './OdometerFields';
 import { PartnerField } from './PartnerField';
 import { RecordSelectField } from './RecordSelectField';
@@ -25,7 +26,6 @@ interface TripFieldsProps {
 export function TripFields({ trip, tripForm, errors, readOnly, registerFields }: TripFieldsProps) {
   const { t } = useTranslation();
   const { form, selectValues } = tripForm;
-  const readOnlyProps = readOnly ? { readOnly, placeholder: '–', multiline: true, scrollEnabled: false } : {};
   const isPartnerUnknown = errors.partnerName === 'unknownPartner';
 
   /** A `required` error ends with the first character, before the field is committed. */
@@ -62,7 +62,7 @@ export function TripFields({ trip, tripForm, errors, readOnly, registerFields }:
               error={getErrorText('purpose', field.state.value)}
               characterLimit={LIMITS.shortTextLength}
               returnKeyType="done"
-              {...readOnlyProps}
+              {...(readOnly && getReadOnlyProps(field.state.value))}
             />
           )}
         </form.Field>
@@ -78,7 +78,7 @@ export function TripFields({ trip, tripForm, errors, readOnly, registerFields }:
               isRequired={trip.category === 'business' || errors.partnerName === 'required'}
               error={isPartnerUnknown ? undefined : getErrorText('partnerName', field.state.value)}
               note={isPartnerUnknown ? getErrorText('partnerName') : undefined}
-              {...readOnlyProps}
+              {...(readOnly && getReadOnlyProps(field.state.value))}
             />
           )}
         </form.Field>
@@ -116,7 +116,7 @@ export function TripFields({ trip, tripForm, errors, readOnly, registerFields }:
               placeholder={t('tripDetail.form.notesPlaceholder')}
               characterLimit={LIMITS.notesLength}
               multiline
-              {...readOnlyProps}
+              {...(readOnly && getReadOnlyProps(field.state.value))}
             />
           )}
         </form.Field>

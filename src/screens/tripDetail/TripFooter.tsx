@@ -1,9 +1,10 @@
 import isEmpty from 'lodash/isEmpty';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
+import { NARROW_WINDOW_WIDTH } from '../../constants/theme';
 import type { Trip } from '../../domain/trip';
 import type { TripActions } from './useTripActions';
 import type { TripForm } from './useTripForm';
@@ -23,6 +24,8 @@ function getSaveState({ failedSave, errors }: TripForm): keyof typeof SAVE_STATE
 export function TripFooter({ trip, tripForm, actions }: { trip: Trip; tripForm: TripForm; actions: TripActions }) {
   const { t } = useTranslation();
   const saveState = getSaveState(tripForm);
+  const saveText = t(`tripDetail.save.${saveState}`);
+  const hasRoomForText = useWindowDimensions().width >= NARROW_WINDOW_WIDTH;
   const buttonProps =
     trip.status === 'draft'
       ? { label: t('tripDetail.actions.markReviewed'), onPress: actions.markReviewed }
@@ -30,11 +33,13 @@ export function TripFooter({ trip, tripForm, actions }: { trip: Trip; tripForm: 
 
   return (
     <View className="flex-row items-center gap-4">
-      <View aria-live="polite" className="max-w-[40%] flex-row items-center gap-1.5 pl-1">
+      <View accessible role="status" aria-label={saveText} className="max-w-[40%] flex-row items-center gap-1.5 pl-1">
         <Icon size={18} {...SAVE_STATE_ICONS[saveState]} />
-        <AppText variant="caption" color={saveState === 'failed' ? 'danger' : 'muted'} className="shrink">
-          {t(`tripDetail.save.${saveState}`)}
-        </AppText>
+        {(hasRoomForText || saveState === 'failed') && (
+          <AppText variant="caption" color={saveState === 'failed' ? 'danger' : 'muted'} className="shrink">
+            {saveText}
+          </AppText>
+        )}
       </View>
       <Button className="flex-1" {...buttonProps} />
     </View>

@@ -49,6 +49,16 @@ test('Split shows both parts and stores them at the chosen point', async () => {
   expect(listTrips(logbook)).toMatchObject([{ gpsKm: 5.6 }, { gpsKm: 4.4 }]);
 });
 
+test('Split waits for a half-typed partner name', async () => {
+  await renderTrips({});
+  await openTrip();
+  typeText('Business partner', 'Nordl');
+  pressButton('Split');
+
+  expect(screen.getByText('Finish or clear your unfinished entry first.')).toBeOnTheScreen();
+  expect(screen.queryByRole('slider')).toBeNull();
+});
+
 test('Merge shows the merged trip with the text that was being typed', async () => {
   await renderTrips({}, { ...buildRoute(CLIENT, HOME, '01-11T09:26'), purpose: 'Delivery' });
   await openTrip();

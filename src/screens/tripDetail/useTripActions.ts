@@ -3,8 +3,8 @@ import isEmpty from 'lodash/isEmpty';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { findReviewViolations, type Trip } from '../../domain/trip';
-import { convertViolationsToErrors, type TripFormErrors } from '../../domain/tripForm';
+import type { Trip } from '../../domain/trip';
+import { findReviewErrors, type TripFormErrors } from '../../domain/tripForm';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook, useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
@@ -29,18 +29,30 @@ export function useTripActions(trip: Trip, tripForm: TripForm, revealErrors: (er
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const [hasTriedReview, setHasTriedReview] = useState(false);
 
-  const findReviewErrors = (candidate: Trip) => convertViolationsToErrors(findReviewViolations(candidate));
-
-  /** Commits the whole form. Returns false, and shows why, if that fails or `findFurtherErrors` finds any. */
-  function confirmForm(findFurtherErrors?: (committedTrip: Trip) => TripFormErrors): boolean {
-    Keyboard.dismiss();
-    setOverlay(null);
-    const result = tripForm.commitFields(confirmDraft);
-    if (!result) return false;
-    const errors = { ...findFurtherErrors?.(getTrip(logbook, trip.id)), ...result.errors };
-    if (isEmpty(errors)) return true;
+  function reportErrors(errors: TripFormErrors) {
     haptics.playFeedback('error');
     revealErrors(errors);
+  }
+
+  /** Commits the form for reviewing or finalising. Returns false, and shows why, if the trip is not ready. */
+  function confirmForm(): boolean {
+    Keyboard.dismiss();
+    const result = tripForm.commitFields(confirmDraft);
+    if (!result) return false;
+    const errors = { ...findReviewErrors(getTrip(logbook, trip.id)), ...result.errors };
+    if (!isEmpty(errors)) reportErrors(errors);
+    return isEmpty(errors);
+  }
+
+  /** Commits the form for a split or merge. Returns false, and shows why, if a field stays in the Draft. */
+  function commitWholeForm(): boolean {
+    Keyboard.dismiss();
+    setOverlay(null);
+    const result = tripForm.commitFields();
+    if (!result) return false;
+    if (isEmpty(result.draft)) return true;
+    showToast({ tone: 'info', message: t('tripDetail.save.finishFirst') });
+    reportErrors(result.errors);
     return false;
   }
 
@@ -61,8 +73,7 @@ export function useTripActions(trip: Trip, tripForm: TripForm, revealErrors: (er
     reviewErrors: hasTriedReview ? findReviewErrors(trip) : {},
     markReviewed() {
       setHasTriedReview(true);
-      if (confirmForm(findReviewErrors))
-        runCommand(t('tripDetail.done.reviewed'), () => markTripReviewed(logbook, trip.id));
+      if (confirmForm()) runCommand(t('tripDetail.done.reviewed'), () => markTripReviewed(logbook, trip.id));
     },
     requestFinalise() {
       if (confirmForm()) setOverlay('finalise');
@@ -75,10 +86,10 @@ export function useTripActions(trip: Trip, tripForm: TripForm, revealErrors: (er
       tripForm.commitFields();
     },
     openSplit() {
-      if (confirmForm()) navigation.navigate('SplitTrip', { tripId: trip.id });
+      if (commitWholeForm()) navigation.navigate('SplitTrip', { tripId: trip.id });
     },
     requestMerge() {
-      if (confirmForm()) setOverlay('merge');
+      if (commitWholeForm()) setOverlay('merge');
     },
     mergeTrip(adjacentTripId: string) {
       runCommand(t('tripDetail.done.merged'), () => {
