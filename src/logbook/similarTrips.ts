@@ -70,7 +70,7 @@ export function findOutboundTrip(logbook: Logbook, trip: ComparedTrip): Compared
   const [previousTrip] = selectRecords(
     logbook.database,
     comparedTripsTable,
-    'WHERE local_date = ? AND vehicle_id = ? AND start_at < ? ORDER BY start_at DESC LIMIT 1',
+    'INDEXED BY trips_by_date WHERE local_date = ? AND vehicle_id = ? AND start_at < ? ORDER BY start_at DESC LIMIT 1',
     [getLocalDate(trip.startAt, trip.startUtcOffsetMinutes), trip.vehicleId, trip.startAt],
   );
   const isReverse =

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 import { LIMITS } from '../domain/limits';
-import type { LocalDate } from '../domain/records';
+import type { LocalDate, SavedLocation } from '../domain/records';
 import { createSearchableText, createSearchTerm } from '../domain/text';
 import type { TripCategory, TripStatus } from '../domain/trip';
 import type { SqlValue } from '../services/database';
@@ -36,6 +36,20 @@ function buildInCondition(column: string, values: string[]): SqlCondition {
   return { sql: `${column} IN (SELECT value FROM json_each(?))`, parameters: [JSON.stringify(values)] };
 }
 
+function buildTermCondition(term: string): SqlCondition {
+  return { sql: 'instr(search_key, ?) > 0', parameters: [term] };
+}
+
+/** A trip that was entered by hand may have the location's address but no coordinates. */
+function buildLocationConditions(location: SavedLocation): SqlCondition[] {
+  const addressTerm = createSearchTerm(location.address);
+  return [
+    { sql: buildProximityCondition('start', location, location.radiusMeters), parameters: [] },
+    { sql: buildProximityCondition('end', location, location.radiusMeters), parameters: [] },
+    ...(addressTerm === '' ? [] : [buildTermCondition(addressTerm)]),
+  ];
+}
+
 function buildSearchConditions(logbook: Logbook, searchText: string): SqlCondition[] {
   const terms = createSearchTerm(searchText.slice(0, LIMITS.shortTextLength)).match(/[^\s,]+/g);
   if (!terms) return [];
@@ -44,14 +58,10 @@ function buildSearchConditions(logbook: Logbook, searchText: string): SqlConditi
 
   return uniq(terms).map((term) => {
     const hasMatchingName = ({ name }: { name: string }) => createSearchableText(name).includes(term);
-    const conditions: SqlCondition[] = [{ sql: 'instr(search_key, ?) > 0', parameters: [term] }];
+    const conditions: SqlCondition[] = [buildTermCondition(term)];
     const partnerIds = partners.filter(hasMatchingName).map(({ id }) => id);
     if (partnerIds.length > 0) conditions.push(buildInCondition('partner_id', partnerIds));
-    for (const location of locations.filter(hasMatchingName)) {
-      const startCondition = buildProximityCondition('start', location, location.radiusMeters);
-      const endCondition = buildProximityCondition('end', location, location.radiusMeters);
-      conditions.push({ sql: `(${startCondition} OR ${endCondition})`, parameters: [] });
-    }
+    conditions.push(...locations.filter(hasMatchingName).flatMap(buildLocationConditions));
     return joinConditions(conditions, 'OR');
   });
 }

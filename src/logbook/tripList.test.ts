@@ -80,6 +80,16 @@ describe('search', () => {
     expect(listTripIds(logbook, { searchText })).toEqual([trip.id]);
   });
 
+  test.each([
+    ['coordinates', { endAddress: '' }],
+    ['address', { endLat: null, endLon: null }],
+  ])('the name of a saved location finds a trip that has only its %s', async (_description, fields) => {
+    const { logbook } = await createTrips();
+    const trip = addTrip(logbook, { ...buildRoute(HOME, CLIENT, '01-11T09:00'), ...fields });
+
+    expect(listTripIds(logbook, { searchText: 'Studio' })).toContain(trip.id);
+  });
+
   test.each(['%', '_', "' OR 1 --", 'Münster Warendorf'])('"%s" finds nothing', async (searchText) => {
     const { logbook } = await createTrips();
 

@@ -58,6 +58,7 @@ export interface TripListEntry {
   isManual: boolean;
   hasOverlap: boolean;
   hasUnsentChange: boolean;
+  /** Determined only for a draft. One that has uncommitted fields never has a suggestion. */
   hasUncommittedFields: boolean;
 }
 
@@ -70,14 +71,15 @@ function isEnteredByHand(logbook: Logbook, { id, origin }: TripSummary): boolean
 export function findTripListEntry(logbook: Logbook, tripId: string): TripListEntry | undefined {
   const trip = findTripSummary(logbook, tripId);
   if (!trip) return undefined;
+  const suggestion = findSuggestion(logbook, trip);
   return {
     trip,
     date: getLocalDate(trip.startAt, trip.startUtcOffsetMinutes),
-    partnerName: getPartnerName(logbook, trip),
-    suggestion: findSuggestion(logbook, trip),
+    partnerName: trip.partnerId === null ? '' : getPartnerName(logbook, trip),
+    suggestion,
     isManual: isEnteredByHand(logbook, trip),
     hasOverlap: hasOverlappingTrip(logbook, trip),
     hasUnsentChange: hasUnsentTripChange(logbook, trip.id),
-    hasUncommittedFields: hasUncommittedFields(logbook, trip.id),
+    hasUncommittedFields: trip.status === 'draft' && !suggestion && hasUncommittedFields(logbook, trip.id),
   };
 }

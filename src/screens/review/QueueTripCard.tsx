@@ -58,8 +58,8 @@ export function QueueTripCard({ tripId, actions }: { tripId: string; actions: Re
             {purposeText}
           </AppText>
         ) : null}
-        <TripBadges trip={trip} flags={listTripFlags(t, entry)} daysLeft={getReviewDaysLeft(entry.date, today)} />
         <DraftAction entry={entry} actions={actions} />
+        <TripBadges trip={trip} flags={listTripFlags(t, entry)} daysLeft={getReviewDaysLeft(entry.date, today)} />
       </View>
     </Card>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -21,7 +22,15 @@ export function TripsMenu({ onAddTrip, onStartSelection }: TripsMenuProps) {
 
   return (
     <>
-      <IconButton small icon="ellipsis-horizontal" label={t('trips.menu')} onPress={() => setIsOpen(true)} />
+      <View className="-mr-3">
+        <IconButton
+          small
+          variant="plain"
+          icon="ellipsis-vertical"
+          label={t('trips.menu')}
+          onPress={() => setIsOpen(true)}
+        />
+      </View>
       <Sheet visible={isOpen} title={t('trips.menu')} onClose={() => setIsOpen(false)}>
         <ListGroup>
           <ListRow icon="add" title={t('trips.addTrip')} onPress={() => runAction(onAddTrip)} />

@@ -13,6 +13,7 @@ import { RecordingBanner } from '../recording/RecordingBanner';
 import { RecordingStatusPill } from '../recording/RecordingStatusPill';
 import { ReviewPrompts } from '../review/ReviewPrompts';
 import { useReviewActions } from '../review/useReviewActions';
+import { FreeLimitNotice } from '../settings/subscription/FreeLimitNotice';
 import { FilterBar } from './FilterBar';
 import { ReviewHeroCard } from './ReviewHeroCard';
 import { SelectionBar } from './SelectionBar';
@@ -40,6 +41,7 @@ export function TripsScreen() {
     <>
       <RecordingBanner />
       <LiveTripCard />
+      <FreeLimitNotice />
       <SyncNotice />
     </>
   );
@@ -53,7 +55,7 @@ export function TripsScreen() {
           : t('subscription.freeTripsLeft', { left: freeTripsLeft, limit: FREE_TRIP_LIMIT })
       }
       accessory={
-        <View className="shrink flex-row items-center gap-2">
+        <View className="shrink flex-row items-center">
           <RecordingStatusPill />
           {hasTrips && <TripsMenu onAddTrip={addTrip} onStartSelection={() => selection.selectTrips([])} />}
         </View>
