@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 import range from 'lodash/range';
 import path from 'node:path';
+import { createLargeLogbook } from '../dev/bench/largeLogbook';
 import { LIMITS } from '../src/domain/limits';
 import { savePlainRecord } from '../src/logbook/records';
 import { appendTripNote, editTrip, finaliseTrip } from '../src/logbook/tripCommands';
@@ -63,3 +64,12 @@ for (const format of ['logbook', 'receipt'] as const) {
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(getPageTexts(html).length);
   });
 }
+
+test('the receipt PDF for a year of 2,000 trips is under 4 MB', async ({ page }) => {
+  const year = { from: '2026-01-01', to: '2026-12-31' };
+  await page.setContent(await exportText(await createLargeLogbook(2000), { format: 'receipt', range: year }));
+
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+
+  expect(pdf.byteLength).toBeLessThan(4_000_000);
+});

@@ -73,6 +73,14 @@ test('prints the partner’s name as it was at finalising', async () => {
   expect(await exportRows()).toMatchObject([{ Geschäftspartner: 'Müller GmbH' }]);
 });
 
+test('lists trips oldest first', async () => {
+  ['08T15', '04T09', '08T07'].forEach((time) =>
+    addFinalisedTrip(device.logbook, { startTime: `2027-01-${time}:00+01:00` }),
+  );
+
+  expect((await exportRows()).map((row) => row.Abfahrt)).toEqual(['09:00', '07:00', '15:00']);
+});
+
 test('includes appended notes', async () => {
   appendTripNote(device.logbook, addFinalisedTrip(device.logbook, { notes: 'Stau' }).id, 'Parkgebühr');
 

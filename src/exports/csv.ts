@@ -32,7 +32,7 @@ function createColumns({ logbook, options, t, format }: DocumentContext): Column
   const origins = t('exports.csv.origins', { returnObjects: true });
   const categories = t('common.category', { returnObjects: true });
   const statuses = t('common.status', { returnObjects: true });
-  const changesByTripId = getReportChanges(logbook, options.range);
+  const appendedNotesByTripId = getReportChanges(logbook, options.range, 'appendedNote');
 
   function formatNumber(units: number | null | undefined, decimalCount = 0): string {
     return typeof units === 'number'
@@ -41,7 +41,7 @@ function createColumns({ logbook, options, t, format }: DocumentContext): Column
   }
 
   function joinNotes({ id, notes }: DetailedReportTrip): string {
-    const appendedNotes = changesByTripId[id]?.filter(({ field }) => field === 'appendedNote') ?? [];
+    const appendedNotes = appendedNotesByTripId[id] ?? [];
     return [notes, ...appendedNotes.map(({ newValue }) => newValue)].filter(Boolean).join('\n');
   }
 
@@ -76,9 +76,9 @@ function createColumns({ logbook, options, t, format }: DocumentContext): Column
 export function createCsv(context: DocumentContext): string {
   const { fieldSeparator } = DIALECTS[context.options.language];
   const columns = createColumns(context);
-  const rows = [
-    columns.map(([heading]) => heading),
-    ...context.includedTrips.map((trip) => columns.map(([, formatField]) => formatField(trip))),
+  const lines = [
+    columns.map(([heading]) => heading).join(fieldSeparator),
+    ...context.includedTrips.map((trip) => columns.map(([, formatField]) => formatField(trip)).join(fieldSeparator)),
   ];
-  return BYTE_ORDER_MARK + rows.map((fields) => `${fields.join(fieldSeparator)}\r\n`).join('');
+  return `${BYTE_ORDER_MARK}${lines.join('\r\n')}\r\n`;
 }

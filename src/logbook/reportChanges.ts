@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import type { ChangeLogEntry } from '../domain/changeLog';
+import type { ChangeLogEntry, ChangeLogField } from '../domain/changeLog';
 import type { DateRange } from '../domain/periods';
 import type { Logbook } from './logbook';
 
@@ -9,7 +9,11 @@ export type ReportChange = Omit<ChangeLogEntry, 'id' | 'deviceId'>;
  * Returns the change log of each trip in `range`, oldest first, keyed by trip ID. An entry of a trip that was split or
  * merged is listed under each trip derived from it.
  */
-export function getReportChanges(logbook: Logbook, range: DateRange): Record<string, ReportChange[]> {
+export function getReportChanges(
+  logbook: Logbook,
+  range: DateRange,
+  onlyField?: ChangeLogField,
+): Record<string, ReportChange[]> {
   const [row] = logbook.database.queryRows<{ changes: string }>(
     `SELECT json_group_array(json_object(
               'tripId', trips.id, 'field', field, 'oldValue', old_value, 'newValue', new_value,
@@ -18,8 +22,8 @@ export function getReportChanges(logbook: Logbook, range: DateRange): Record<str
      FROM trips
      CROSS JOIN json_each(json_insert(source_trip_ids, '$[#]', trips.id)) AS logged_trips
      CROSS JOIN change_log_entries AS entries ON entries.trip_id = logged_trips.value
-     WHERE local_date BETWEEN ? AND ?`,
-    [range.from, range.to],
+     WHERE local_date BETWEEN ?1 AND ?2 AND (?3 IS NULL OR field = ?3)`,
+    [range.from, range.to, onlyField ?? null],
   );
   return groupBy<ReportChange>(JSON.parse(row?.changes ?? '[]'), 'tripId');
 }

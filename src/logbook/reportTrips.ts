@@ -53,10 +53,12 @@ export interface DetailedReportTrip extends ReportTrip, Pick<Trip, (typeof DETAI
 
 function selectTrips<Row extends ReportTrip>(logbook: Logbook, range: DateRange, fields: (keyof Row & string)[]) {
   const jsonMembers = fields.map((field) => `'${field}', ${FIELD_EXPRESSIONS[field] ?? snakeCase(field)}`).join(', ');
-  // One JSON value crosses from SQLite to JavaScript several times faster than thousands of rows.
+  // One JSON value crosses from SQLite to JavaScript several times faster than thousands of rows. The subquery
+  // takes its order from an index, whereas an ORDER BY inside the aggregate would sort.
   const [row] = logbook.database.queryRows<{ trips: string }>(
-    `SELECT json_group_array(json_object(${jsonMembers}) ORDER BY local_date, start_at, rowid) AS trips
-     FROM trips WHERE local_date BETWEEN ? AND ? AND status <> 'recording'`,
+    `SELECT '[' || coalesce(group_concat(trip), '') || ']' AS trips FROM (
+       SELECT json_object(${jsonMembers}) AS trip FROM trips
+       WHERE local_date BETWEEN ? AND ? AND status <> 'recording' ORDER BY local_date, start_at, rowid)`,
     [range.from, range.to],
   );
   const trips: Row[] = JSON.parse(row?.trips ?? '[]');

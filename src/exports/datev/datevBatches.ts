@@ -94,10 +94,10 @@ export function createDatevBatches(context: DocumentContext, company: Company): 
   return splitIntoBatchPeriods(context.options.range, company.fiscalYearStart).flatMap((period) => {
     const trips = context.includedTrips.filter(({ localDate }) => isDateInRange(localDate, period));
     if (trips.length === 0) return [];
-    const rows = [
-      createHeaderFields(company, period, context.logbook.clock),
-      DATEV_COLUMNS.map(({ heading }) => heading),
-      ...trips.map((trip) => createBookingFields(company, trip)),
+    const lines = [
+      createHeaderFields(company, period, context.logbook.clock).join(';'),
+      DATEV_COLUMNS.map(({ heading }) => heading).join(';'),
+      ...trips.map((trip) => createBookingFields(company, trip).join(';')),
     ];
     const nameParts = [company.clientNo, formatCompactDate(period.from), formatCompactDate(period.to)];
     return {
@@ -105,7 +105,7 @@ export function createDatevBatches(context: DocumentContext, company: Company): 
       range: { from: period.from, to: period.to },
       tripIds: trips.map(({ id }) => id),
       // encode returns one byte value per element of a Uint16Array.
-      bytes: new Uint8Array(encode(rows.map((fields) => `${fields.join(';')}\r\n`).join(''))),
+      bytes: new Uint8Array(encode(`${lines.join('\r\n')}\r\n`)),
     };
   });
 }
