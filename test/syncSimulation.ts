@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { RequestInterceptor } from '../dev/fakes/fakeNetwork';
 import { convertKmToTenths, type Trip } from '../src/domain/trip';
 import { LogbookError } from '../src/logbook/errors';

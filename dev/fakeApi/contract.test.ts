@@ -1,6 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
 import omit from 'lodash/omit';
-import range from 'lodash/range';
 import { randomUUID } from 'node:crypto';
 import { createApiClient, type ApiClient } from '../../src/api/apiClient';
 import { encodeRecord } from '../../src/api/wireFormat';
@@ -64,7 +63,7 @@ describe.each([
     test('blocks the address after five wrong codes', async () => {
       const { email, code } = await requestCode();
       const wrongCode = code === '000000' ? '000001' : '000000';
-      for (const _attempt of range(5)) {
+      for (let attemptCount = 0; attemptCount < 5; attemptCount += 1) {
         await expect(api.verifySignInCode({ email, code: wrongCode })).rejects.toMatchObject({ code: 'invalid_code' });
       }
       await expect(api.verifySignInCode({ email, code })).rejects.toMatchObject({

@@ -1,4 +1,4 @@
-import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import { AxiosError, getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import noop from 'lodash/noop';
 import { createStore } from 'zustand/vanilla';
 import { attachSocketListener } from '../../src/adapters/webSocket';
@@ -19,7 +19,7 @@ export interface FakeNetwork extends NetworkService {
 /** Real HTTP and WebSocket connections behind a switch. Starts online. */
 export function createFakeNetwork(WebSocketClass: typeof WebSocket): FakeNetwork {
   const onlineStore = createStore(() => true);
-  const sendRequest = axios.getAdapter(['xhr', 'http']);
+  const sendRequest = getAdapter(['xhr', 'http']);
   let interceptor: RequestInterceptor | undefined;
 
   function assertOnline(config: InternalAxiosRequestConfig): void {

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import axios from 'axios';
+import { getAdapter } from 'axios';
 import { createStore } from 'zustand/vanilla';
 import type { NetworkService } from '../services/network';
 import { attachSocketListener } from './webSocket';
@@ -12,7 +12,7 @@ export function createNetwork(): NetworkService {
   return {
     isOnline: onlineStore.getState,
     subscribe: (listener) => onlineStore.subscribe((isOnline) => listener(isOnline)),
-    httpAdapter: axios.getAdapter('xhr'),
+    httpAdapter: getAdapter('xhr'),
     openSocket: (url, protocols, listener) => attachSocketListener(new WebSocket(url, protocols), listener),
   };
 }

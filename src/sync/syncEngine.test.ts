@@ -26,7 +26,7 @@ afterEach(async () => {
 });
 
 /** Fakes the engine's timers. Sockets keep working. */
-function useFakeTimers(): void {
+function installFakeTimers(): void {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'] });
 }
 
@@ -79,7 +79,7 @@ describe('a started engine syncs', () => {
 
   test('at once if the app goes to the background with an unsent change', async () => {
     const device = await createOnboardedDevice(api.url);
-    useFakeTimers();
+    installFakeTimers();
     await startEngine(device);
     addTrip(device.logbook);
     device.services.appState.setForeground(false);
@@ -90,7 +90,7 @@ describe('a started engine syncs', () => {
   test('not because of its own commits, or of a commit that leaves nothing to send', async () => {
     const device = await createOnboardedDevice(api.url);
     replaceSocket(device);
-    useFakeTimers();
+    installFakeTimers();
     addTrip(device.logbook);
     await startEngine(device);
     updatePreferences(device.logbook, { minimumTripKm: 1 });
@@ -100,7 +100,7 @@ describe('a started engine syncs', () => {
 
 test('an engine that is not started sends nothing by itself', async () => {
   const device = await createOnboardedDevice(api.url);
-  useFakeTimers();
+  installFakeTimers();
   addTrip(device.logbook);
   expect([getStatus(device).isSyncing, jest.getTimerCount()]).toEqual([false, 0]);
 });
@@ -118,7 +118,7 @@ describe('after a failure', () => {
   async function startFailingEngine(status: number, headers = {}) {
     const device = await createOnboardedDevice(api.url);
     replaceSocket(device);
-    useFakeTimers();
+    installFakeTimers();
     interceptNextRequest(device, 'GET /me', answerWithError(status, {}, headers));
     await startEngine(device);
     return device;
@@ -162,7 +162,7 @@ describe('the WebSocket', () => {
   test('reconnects after it closes', async () => {
     const device = await createOnboardedDevice(api.url);
     const openSocket = replaceSocket(device);
-    useFakeTimers();
+    installFakeTimers();
     await startEngine(device);
     openSocket.mock.calls[0]?.[2].onClose();
     await jest.advanceTimersByTimeAsync(2000);
