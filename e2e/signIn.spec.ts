@@ -89,13 +89,16 @@ test('a new phone restores the account after a failure and skips Setup', async (
   addVehicle(logbook);
   addCompany(logbook);
   addTrip(logbook);
+  addTrip(logbook, { endAddress: 'Domplatz 1, 48143 Münster' });
   await workspace.syncEngine.syncNow();
   const heldRequests: Route[] = [];
   await page.route('**/trips?*', (route) => void heldRequests.push(route));
+  // The first page gets one trip only, so that the restore stays at the request for the second page.
+  await page.route('**/trips?since=0&*', (route) => route.continue({ url: `${API_URL}/trips?since=0&limit=1` }));
   await app.open();
 
   await app.signIn();
-  await expect(app.getText('Restoring your logbook')).toBeVisible();
+  await expect(app.getText('3 of 4 entries')).toBeVisible();
   await app.checkScreen('restore');
 
   await page.route('**/trips?*', (route) => route.abort());
@@ -107,5 +110,5 @@ test('a new phone restores the account after a failure and skips Setup', async (
 
   await page.unrouteAll();
   await app.setOnline(true);
-  await expect(app.getText('Hafenweg 22')).toBeVisible();
+  await expect(app.getText('Domplatz 1')).toBeVisible();
 });

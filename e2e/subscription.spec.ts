@@ -113,10 +113,15 @@ test('acceptance check 7: at 20 trips a drive is not saved, and a notification o
   await driveThroughTown();
   expect(await countTrips()).toBe(19);
 
+  await expect(app.getText('Your free trips are used up. New drives are not saved.')).toBeVisible();
+  await app.checkScreen('trips-limit-reached');
+
   await page.evaluate(() => window.wegbuch.services.notifications.tap('freeLimitReached'));
   await expect(page.getByRole('heading', { name: 'Your free trips are used up' })).toBeVisible();
   await app.checkScreen('paywall-limit-reached');
 
+  await app.pressButton('Back');
+  await app.pressButton('Start trip');
   await app.pressButton('Subscribe');
   await expect(app.getText('Premium is active')).toBeVisible();
   await app.setOnline(false);

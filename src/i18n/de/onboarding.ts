@@ -38,7 +38,7 @@ export const onboarding: typeof english = {
   },
   restore: {
     title: 'Dein Fahrtenbuch wird geladen',
-    body: 'Deine Fahrten, Fahrzeuge und Einstellungen kommen auf dieses Handy.',
+    body: 'Deine Fahrten, Fahrzeuge und Firmen kommen auf dieses Handy.',
     progressLabel: 'Ladefortschritt',
     progress: '{{receivedCount, number}} von {{totalCount, number}} Einträgen',
     deviceBody: 'Dieses Handy konnte die Daten nicht speichern. Prüfe den freien Speicher und versuche es noch einmal.',

@@ -14,7 +14,7 @@ export const subscription: typeof english = {
   activeUntil: 'Unbegrenzte Fahrten bis {{date}}',
   headline: {
     free: 'Jede Fahrt, ohne\u00a0Limit',
-    limitReached: 'Deine Gratisfahrten sind aufgebraucht',
+    limitReached: 'Gratisfahrten aufgebraucht',
     expired: 'Premium ist abgelaufen',
     active: 'Premium ist aktiv',
   },

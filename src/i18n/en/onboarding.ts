@@ -34,7 +34,7 @@ export const onboarding = {
   },
   restore: {
     title: 'Restoring your logbook',
-    body: 'Your trips, vehicles and settings are being loaded onto this phone.',
+    body: 'Your trips, vehicles and companies are being loaded onto this phone.',
     progressLabel: 'Restore progress',
     progress: '{{receivedCount, number}} of {{totalCount, number}} entries',
     deviceBody: 'This phone could not store the data. Check that it has free storage, then try again.',
