@@ -44,7 +44,8 @@ export default defineConfig({
     {
       name: 'Preview',
       command: `npx expo export dev --platform web && npx sirv dev/dist --quiet --port ${PREVIEW_PORT}`,
-      env: EXPO_OFFLINE_VARIABLES,
+      // NativeWind also loads the release's app.config.ts, which requires an https URL. Each test passes in API_URL.
+      env: { ...EXPO_OFFLINE_VARIABLES, EXPO_PUBLIC_API_URL: 'https://api.wegbuch.example' },
       url: PREVIEW_URL,
       reuseExistingServer: !process.env.CI,
       timeout: SERVER_START_TIMEOUT_MS,
