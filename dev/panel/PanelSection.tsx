@@ -39,7 +39,7 @@ export function PanelSection({ title, note, actions }: PanelSectionProps) {
             role="button"
             disabled={runningLabel !== undefined}
             onPress={() => runAction(action)}
-            className={`min-h-11 max-w-full justify-center rounded-xl px-3 active:opacity-70 ${action.isSelected ? 'bg-slate-100' : 'bg-slate-700'}`}
+            className={`min-h-11 max-w-full justify-center rounded-xl px-3 py-2 active:opacity-70 ${action.isSelected ? 'bg-slate-100' : 'bg-slate-700'}`}
           >
             <Text className={`text-sm font-semibold ${action.isSelected ? 'text-slate-900' : 'text-white'}`}>
               {runningLabel === action.label ? `${action.label} …` : action.label}

@@ -1,14 +1,25 @@
+import { STOP_DURATION_MS } from '../../src/domain/detection/thresholds';
 import { getRuntime } from '../../src/runtime/runtime';
 import { DEMO_EMAIL } from '../demo/demoEmail';
 import type { DevServices } from '../devServices';
-import { DRIVES } from '../drives/drives';
+import { DRIVES, getDriveDurationMs, type Drive } from '../drives/drives';
 import { replayDrive } from '../drives/replayDrive';
-import type { FakeServices } from '../fakes/createFakeServices';
 import { BILLING_OUTCOMES } from '../fakes/fakeBilling';
+import type { PreviewServices } from '../preview/createPreviewServices';
 import { signIn } from '../signIn';
 import type { PanelSectionProps } from './PanelSection';
 
 const DRIVE_LABELS = { town: 'Town, 3 km', client: 'To a client', tooShort: 'Too short, 0.3 km' };
+
+function isPreview(services: DevServices): services is PreviewServices {
+  return 'offsetMs' in services.clock;
+}
+
+/** The preview's clock skips the duration of the drive, so that consecutive replays do not overlap. */
+async function replayNextDrive(services: DevServices, drive: Drive): Promise<void> {
+  if (isPreview(services)) services.clock.offsetMs += getDriveDurationMs(drive) + STOP_DURATION_MS;
+  await replayDrive(services, getRuntime(services), drive);
+}
 
 function createSignInSection(services: DevServices): PanelSectionProps {
   const runtime = getRuntime(services);
@@ -27,7 +38,7 @@ function createDriveSection(services: DevServices): PanelSectionProps {
     title: 'Replay a drive',
     actions: (Object.keys(DRIVES) as (keyof typeof DRIVES)[]).map((name) => ({
       label: DRIVE_LABELS[name],
-      run: () => replayDrive(services, getRuntime(services), DRIVES[name]),
+      run: () => replayNextDrive(services, DRIVES[name]),
     })),
   };
 }
@@ -44,7 +55,7 @@ function createBillingSection({ billing }: DevServices): PanelSectionProps {
 }
 
 /** On a phone, the system's own settings and notification tray do these jobs. */
-function listPreviewSections(services: FakeServices): PanelSectionProps[] {
+function listPreviewSections(services: PreviewServices): PanelSectionProps[] {
   const { network, permissions, notifications } = services;
   const permissionActions = (['preciseLocation', 'backgroundLocation', 'notifications'] as const).map((name) => {
     const isGranted = permissions.states[name] === 'granted';
@@ -80,6 +91,6 @@ export function listPanelSections(services: DevServices): PanelSectionProps[] {
   return [
     user && !isExpired ? createDriveSection(services) : createSignInSection(services),
     createBillingSection(services),
-    ...('setOnline' in services.network ? listPreviewSections(services as FakeServices) : []),
+    ...(isPreview(services) ? listPreviewSections(services) : []),
   ];
 }
