@@ -10,16 +10,20 @@ import type { Workspace } from '../runtime/workspace';
  */
 export function useSessionWorkspace(runtime: Runtime): Workspace | null {
   const { isExpired } = useStore(runtime.sessionStore);
-  const workspace = isExpired ? null : runtime.getWorkspace();
+  const userWorkspace = runtime.getWorkspace();
+  const workspace = isExpired ? null : userWorkspace;
+
+  // Recording goes on while an expired session waits for the user to sign in again.
+  useEffect(() => {
+    if (!userWorkspace) return undefined;
+    return startForegroundRecording(runtime.services, userWorkspace.logbook, userWorkspace.recorder, runtime.i18n);
+  }, [runtime, userWorkspace]);
 
   useEffect(() => {
     if (!workspace) return undefined;
     const unregisterMount = runtime.getMountCounter(workspace.user.id).registerMount();
     workspace.syncEngine.start();
-    const { services, i18n } = runtime;
-    const stopForegroundRecording = startForegroundRecording(services, workspace.logbook, workspace.recorder, i18n);
     return () => {
-      stopForegroundRecording();
       void workspace.syncEngine.stop();
       unregisterMount();
     };

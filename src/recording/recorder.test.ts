@@ -116,6 +116,14 @@ describe('a manual trip', () => {
     });
   });
 
+  test('does not start at a first fix that is 35 km off', async () => {
+    const { scenario, play, workspace, services } = await createRecordingDevice();
+    await workspace.recorder.startTrip();
+    await services.location.emitFixes([{ t: services.clock.getTime(), lat: 52.3, lon: 7.8, speed: 0, accuracy: 10 }]);
+    await play(scenario.move(2, 50));
+    expect(await workspace.recorder.stopTrip()).toMatchObject({ gpsKm: 2 });
+  });
+
   test('counts movement below the detection speed', async () => {
     const { scenario, play, workspace } = await createRecordingDevice();
     await workspace.recorder.startTrip();

@@ -1,6 +1,7 @@
 import round from 'lodash/round';
 import type { Waypoint } from '../domain/detection/locationFix';
 import { isConfirmed } from '../domain/detection/tripStart';
+import { FREE_TRIP_WARNING_COUNT } from '../domain/entitlement';
 import { encodeRoute, extendEncodedRoute, getRouteLengthMeters, simplifyRoute } from '../domain/route';
 import type { Trip } from '../domain/trip';
 import { getTripPosition } from '../domain/tripEnds';
@@ -24,7 +25,7 @@ import { copyWaypoints, deleteOtherWaypoints, listWaypoints } from './recordingD
 import type { RecordingStep } from './recordingStep';
 
 const CHECKPOINT_INTERVAL_MS = 30_000;
-const FREE_TRIP_WARNING_COUNTS = [0, 1, 5];
+const FREE_TRIP_WARNING_COUNTS = [0, 1, FREE_TRIP_WARNING_COUNT];
 
 function convertMetersToKm(distanceMeters: number): number {
   return round(distanceMeters / 1000, 1);

@@ -109,6 +109,11 @@ describe('end', () => {
     expect(getDistanceMeters(trips[0]?.end ?? scenario.position, parkedPosition)).toBeLessThan(10);
   });
 
+  test('one jump of the position after parking does not extend the trip', () => {
+    const scenario = parkAtHome().move(3, 50).rest(2, { accuracy: 50 });
+    expectTripKm(scenario.move(0.12, 12, { accuracy: 50, intervalMs: 40_000 }).rest(6, { accuracy: 50 }).fixes, [3]);
+  });
+
   test('a standstill of six minutes separates two trips', () => {
     expectTripKm(parkAtHome().move(10, 50).rest(6).move(10, 50).fixes, [10, 10]);
   });
@@ -238,6 +243,14 @@ describe('poor reception', () => {
 
   test('inaccurate fixes that keep moving hold the trip open', () => {
     expectTripKm(parkAtHome().move(2, 50).move(8, 50, { accuracy: 120 }).move(2, 50).fixes, [12]);
+  });
+
+  test('inaccurate fixes that stray after parking do not extend the trip', () => {
+    const scenario = parkAtHome().move(3, 50);
+    const arrivalTime = scenario.time;
+    scenario.rest(2).move(0.5, 80, { accuracy: 200 }).move(0.45, 80, { accuracy: 200, heading: 'west' });
+    const [trip] = detectTrips(scenario.move(0.03, 20, { accuracy: 50, heading: 'west' }).rest(6).fixes);
+    expect(trip?.end?.t).toBe(arrivalTime + 5000);
   });
 
   test('a trip whose last part has only inaccurate fixes ends at the next accurate one', () => {

@@ -9,6 +9,10 @@ const RECENT_DURATION_MS = 90_000;
 const MIN_RECENT_SAMPLE_COUNT = 3;
 /** Over a longer interval, the reported speed no longer describes the movement since the previous sample. */
 const MAX_REPORTED_SPEED_INTERVAL_SECONDS = 12;
+/** Consecutive fixes share most of their error, so a step contains only this fraction of it. */
+const STEP_NOISE_FRACTION = 0.25;
+/** How far the position of a phone at rest can drift. */
+const DRIFT = { accuracyFactor: 8, minMeters: 30, maxMeters: 100 };
 /** Longer than a wait at traffic lights. */
 const MIN_REST_DURATION_MS = 3 * 60_000;
 
@@ -24,7 +28,7 @@ function estimateSpeed(previous: Sample | undefined, fix: LocationFix): number {
   if (!previous) return fix.speed ?? 0;
   const elapsedSeconds = getElapsedSeconds(previous, fix);
   if (fix.speed !== null && elapsedSeconds <= MAX_REPORTED_SPEED_INTERVAL_SECONDS) return fix.speed;
-  const noiseMeters = (getAccuracyMeters(previous) + getAccuracyMeters(fix)) / 4;
+  const noiseMeters = (STEP_NOISE_FRACTION * (getAccuracyMeters(previous) + getAccuracyMeters(fix))) / 2;
   return Math.max(fix.speed ?? 0, (getDistanceMeters(previous, fix) - noiseMeters) / elapsedSeconds);
 }
 
@@ -48,6 +52,8 @@ export function hasSustainedDriving(samples: Sample[]): boolean {
   const slowIndex = findLastIndex(samples, (sample) => !isDriving(sample));
   const origin = samples[Math.max(0, slowIndex)];
   if (!newest || !origin) return false;
-  const noiseMeters = clamp(8 * Math.max(getAccuracyMeters(origin), getAccuracyMeters(newest)), 30, 100);
-  return getDistanceMeters(origin, newest) > noiseMeters;
+  const accuracyMeters = Math.max(getAccuracyMeters(origin), getAccuracyMeters(newest));
+  const noiseMeters = clamp(DRIFT.accuracyFactor * accuracyMeters, DRIFT.minMeters, DRIFT.maxMeters);
+  const isSingleJump = origin === samples.at(-2);
+  return getDistanceMeters(origin, newest) > (isSingleJump ? 2 * noiseMeters : noiseMeters);
 }

@@ -31,7 +31,7 @@ export function addInaccurateFix(trip: OpenTrip, fix: LocationFix): void {
 /** True if inaccurate fixes showed driving since `previous`, and `sample` confirms the displacement. */
 export function followsInaccurateDriving(trip: OpenTrip, previous: Sample, sample: Sample): boolean {
   return (
-    trip.lastDrivingAt > previous.t &&
+    trip.inaccuratePath.length > 0 &&
     sample.t - trip.lastDrivingAt <= MAX_GAP_MS &&
     getDistanceMeters(previous, sample) > MIN_DISPLACEMENT_METERS
   );

@@ -31,7 +31,7 @@ function continueTrip(detection: Detection, trip: OpenTrip, previous: Sample, sa
     endTrip(detection, trip);
     return;
   }
-  const isStillDriving = trip.lastDrivingAt >= previous.t && isDriving(sample);
+  const isStillDriving = trip.lastDrivingAt === previous.t && isDriving(sample);
   if (isStillDriving || hasSustainedDriving(detection.state.recentSamples)) addDrivingSample(detection, trip, sample);
   else addSlowSample(detection, trip, sample);
   countFastDuration(detection, trip, previous, sample);
@@ -67,7 +67,10 @@ export function trackFix(detection: Detection, fix: LocationFix, laterFixes: Loc
     return;
   }
   const previous = state.recentSamples.at(-1);
-  if (previous && isRedundantFix(previous, fix, laterFixes.find(isAccurateFix))) return;
-  if (previous && isOutlier(previous, fix, laterFixes.filter(isAccurateFix))) return;
-  trackAccurateFix(detection, fix);
+  const accurateFixes = laterFixes.filter(isAccurateFix);
+  const [next] = accurateFixes;
+  const isDiscarded = previous
+    ? isRedundantFix(previous, fix, next) || isOutlier(previous, fix, accurateFixes)
+    : next !== undefined && isRelocation(fix, next);
+  if (!isDiscarded) trackAccurateFix(detection, fix);
 }

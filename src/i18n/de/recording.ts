@@ -9,14 +9,14 @@ export const recording: typeof english = {
       body: 'Geschäftlich, Arbeitsweg oder privat? Tippe, um sie zu prüfen.',
     },
     freeTripsLow: {
-      title_zero: 'Das war deine letzte kostenlose Fahrt',
-      title_one: 'Noch 1 kostenlose Fahrt',
-      title_other: 'Noch {{count}} kostenlose Fahrten',
+      title_zero: 'Das war deine letzte Gratisfahrt',
+      title_one: 'Noch 1 Gratisfahrt',
+      title_other: 'Noch {{count}} Gratisfahrten',
       body: 'Mit Premium bleibt dein Fahrtenbuch vollständig.',
     },
     freeLimitReached: {
       title: 'Diese Fahrt wird nicht gespeichert',
-      body: 'Deine kostenlosen Fahrten sind aufgebraucht. Hol dir Premium, bevor sie endet, dann bleibt sie erhalten.',
+      body: 'Deine Gratisfahrten sind aufgebraucht. Hol dir Premium, bevor sie endet, dann bleibt sie erhalten.',
     },
     permissionLost: {
       title: 'Aufzeichnung ist aus',
@@ -104,9 +104,9 @@ export const recording: typeof english = {
   },
   settings: {
     title: 'Aufzeichnung',
-    autoDetect: 'Fahrten automatisch erkennen',
-    autoDetectOn: 'Beginnt nach einer Minute Fahrt und endet fünf Minuten nach dem Parken.',
-    autoDetectOff: 'Nur Fahrten, die du selbst startest, werden aufgezeichnet.',
+    autoDetect: 'Automatik',
+    autoDetectOn: 'Erkennt Abfahrt und Ankunft von selbst.',
+    autoDetectOff: 'Du startest jede Fahrt selbst.',
     minimumLength: 'Mindestlänge',
     newTrips: 'Für neue Fahrten',
     vehicle: 'Fahrzeug',

@@ -97,8 +97,8 @@ export const recording = {
   settings: {
     title: 'Recording',
     autoDetect: 'Auto-detect trips',
-    autoDetectOn: 'Starts after a minute of driving and ends five minutes after you park.',
-    autoDetectOff: 'Only trips that you start yourself are recorded.',
+    autoDetectOn: 'Notices when you set off and arrive.',
+    autoDetectOff: 'You start each trip yourself.',
     minimumLength: 'Minimum trip length',
     newTrips: 'New trips use',
     vehicle: 'Vehicle',

@@ -45,8 +45,8 @@ function LastFixRow() {
     return `${day}, ${getLocalTime(timestampMs, utcOffsetMinutes)}`;
   }
 
-  const value = lastFixAt === null ? t('recording.settings.noFix') : formatFixTime(lastFixAt);
-  return <ListRow title={t('recording.settings.lastFix')} icon="time" value={value} />;
+  const subtitle = lastFixAt === null ? t('recording.settings.noFix') : formatFixTime(lastFixAt);
+  return <ListRow title={t('recording.settings.lastFix')} icon="time" subtitle={subtitle} />;
 }
 
 function PhoneStatus() {
@@ -61,7 +61,7 @@ function PhoneStatus() {
             key={name}
             title={t(`recording.permissions.${name}.title`)}
             icon={PERMISSION_ICONS[name]}
-            value={translatePermissionState(t, states, name)}
+            subtitle={translatePermissionState(t, states, name)}
             onPress={() => navigation.navigate('Permissions')}
           />
         ))}

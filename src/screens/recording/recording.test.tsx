@@ -1,11 +1,18 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { DRIVES } from '../../../dev/drives/drives';
 import { replayDrive } from '../../../dev/drives/replayDrive';
+import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { createRecordingDevice } from '../../../test/recordingDevice';
 import { renderApp } from '../../../test/renderApp';
 import { getPreferences, updatePreferences } from '../../logbook/preferences';
+
+/** Recording needs no network, and without one no sync attempt updates the screens during a test. */
+function renderOffline(device: { services: FakeServices }): Promise<void> {
+  device.services.network.setOnline(false);
+  return renderApp(device);
+}
 
 async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', { name });
@@ -17,7 +24,7 @@ test('acceptance check 7: the notification about an unsaved drive opens the payw
   times(20, () => addTrip(device.logbook));
   await replayDrive(device.services, device.runtime, DRIVES.town);
   device.services.notifications.tap('freeLimitReached');
-  await renderApp(device);
+  await renderOffline(device);
   expect(await screen.findByRole('heading', { name: /Subscription|Premium/ })).toBeOnTheScreen();
 });
 
@@ -25,7 +32,7 @@ test('onboarding asks for the permissions in turn', async () => {
   const device = await createTestDevice();
   updatePreferences(device.logbook, { hasSeenPermissions: false });
   device.services.permissions.reset();
-  await renderApp(device);
+  await renderOffline(device);
   await pressButton('Allow');
   expect(screen.getByRole('button', { name: 'Continue without recording' })).toBeOnTheScreen();
   await pressButton('Allow');
@@ -38,16 +45,23 @@ test('onboarding asks for the permissions in turn', async () => {
 
 test('a permission that was revoked in the background shows the banner on return', async () => {
   const { services } = await createTestDevice();
-  await renderApp({ services });
+  await renderOffline({ services });
   await act(async () => services.appState.setForeground(false));
   services.permissions.setStates({ backgroundLocation: 'denied' });
   await act(async () => services.appState.setForeground(true));
   expect(screen.getByText('Recording is off')).toBeOnTheScreen();
 });
 
+test('opening the app with an expired session restarts the location updates', async () => {
+  const { services, runtime } = await createTestDevice();
+  runtime.sessionStore.setState({ isExpired: true });
+  await renderOffline({ services });
+  await waitFor(() => expect(services.location.request?.mode).toBe('idle'));
+});
+
 test('a manual trip shows its live km and is saved by Stop', async () => {
   const device = await createRecordingDevice();
-  await renderApp(device);
+  await renderOffline(device);
   await pressButton('Start trip');
   expect(screen.getByText('Waiting for GPS …')).toBeOnTheScreen();
   await act(() => device.play(device.scenario.move(1.2, 50)));
@@ -57,7 +71,7 @@ test('a manual trip shows its live km and is saved by Stop', async () => {
 });
 
 test('stopping a manual trip under the minimum length says so', async () => {
-  await renderApp(await createTestDevice());
+  await renderOffline(await createTestDevice());
   await pressButton('Start trip');
   await pressButton('Stop trip');
   expect(screen.getByText('Not saved: the trip was shorter than your minimum of 0.5 km.')).toBeOnTheScreen();
@@ -65,7 +79,7 @@ test('stopping a manual trip under the minimum length says so', async () => {
 
 test('switching auto-detect off stops the location updates', async () => {
   const device = await createTestDevice();
-  await renderApp(device);
+  await renderOffline(device);
   await pressButton(/^Auto-detect on/);
   await act(async () => fireEvent.press(screen.getByRole('switch', { name: /^Auto-detect trips/ })));
   expect(getPreferences(device.logbook).autoDetect).toBe(false);
