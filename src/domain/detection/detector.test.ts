@@ -1,44 +1,15 @@
-import fc from 'fast-check';
-import chunk from 'lodash/chunk';
+import * as fc from 'fast-check';
 import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
 import { movePosition } from '../../../dev/drives/drives';
 import { Scenario } from '../../../dev/drives/scenario';
+import { detectTrips, MINUTE_MS, parkAtHome, START_TIME } from '../../../test/detectTrips';
 import { getDistanceMeters } from '../geo';
 import { addFixes, advanceTime } from './detector';
 import type { LocationFix } from './locationFix';
-import { INITIAL_DETECTOR_STATE, type DetectionEvent } from './state';
-import { isConfirmed } from './tripStart';
-
-const START_TIME = Date.parse('2027-01-11T08:00:00Z');
-const MINUTE_MS = 60_000;
-
-/** Returns the confirmed trips after all batches and ten further minutes. */
-function detectTripsInBatches(batches: LocationFix[][]) {
-  const now = sortBy(batches.flat(), 't').at(-1)?.t ?? START_TIME;
-  const events: DetectionEvent[] = [];
-  let state = INITIAL_DETECTOR_STATE;
-  for (const batch of batches) {
-    const detection = addFixes(state, batch, now);
-    state = detection.state;
-    events.push(...detection.events);
-  }
-  events.push(...advanceTime(state, now + 10 * MINUTE_MS).events);
-  return events
-    .flatMap((event) => (event.type === 'tripEnded' && isConfirmed(event.trip) ? [event.trip] : []))
-    .map(({ startAt, lastWaypoint, distanceMeters }) => ({ startAt, end: lastWaypoint, km: distanceMeters / 1000 }));
-}
-
-function detectTrips(fixes: LocationFix[]) {
-  return detectTripsInBatches(chunk(fixes, 1));
-}
+import { INITIAL_DETECTOR_STATE } from './state';
 
 function expectTripKm(fixes: LocationFix[], expectedKm: number[]): void {
   expect(detectTrips(fixes).map(({ km }) => km)).toEqual(expectedKm.map((km) => expect.closeTo(km, 1)));
-}
-
-function parkAtHome(): Scenario {
-  return new Scenario(START_TIME).rest(1);
 }
 
 /** Displaces each fix by a repeatable amount within `radiusMeters`; every 40th fix and the next report a speed. */
@@ -262,65 +233,5 @@ describe('poor reception', () => {
     const [trip] = detectTrips(scenario.move(2, 50, { accuracy: 100, heading: 'north' }).move(1, 50).fixes);
     expect(trip?.km).toBeGreaterThan(5.6);
     expect(trip?.km).toBeLessThan(6);
-  });
-});
-
-describe('delivery', () => {
-  const PROPERTY_OPTIONS = { seed: 3, numRuns: 30 };
-  const fixesArbitrary = fc
-    .array(
-      fc.record({
-        distanceKm: fc.integer({ min: 1, max: 3 }),
-        speedKmh: fc.integer({ min: 20, max: 120 }),
-        heading: fc.constantFrom('north', 'east'),
-        intervalMs: fc.constantFrom(1000, 5000, 20_000),
-        restMinutes: fc.integer({ min: 0, max: 8 }),
-      }),
-      { minLength: 1, maxLength: 3 },
-    )
-    .map((legs) => {
-      const scenario = parkAtHome().move(2, 50);
-      legs.forEach((leg) => scenario.move(leg.distanceKm, leg.speedKmh, leg).rest(leg.restMinutes));
-      return scenario.fixes;
-    });
-  const batchSizeArbitrary = fc.integer({ min: 1, max: 200 });
-
-  test('batching does not change the result', () => {
-    fc.assert(
-      fc.property(fixesArbitrary, batchSizeArbitrary, (fixes, batchSize) => {
-        expect(detectTripsInBatches(chunk(fixes, batchSize))).toEqual(detectTrips(fixes));
-      }),
-      PROPERTY_OPTIONS,
-    );
-  });
-
-  test('delivering every batch twice does not change the result', () => {
-    fc.assert(
-      fc.property(fixesArbitrary, batchSizeArbitrary, (fixes, batchSize) => {
-        const batches = chunk(fixes, batchSize).flatMap((batch) => [batch, batch]);
-        expect(detectTripsInBatches(batches)).toEqual(detectTrips(fixes));
-      }),
-      PROPERTY_OPTIONS,
-    );
-  });
-
-  test('fixes that are up to 60 s out of order give the result of sorted ones', () => {
-    const delaysArbitrary = fc.array(fc.nat(60_000), { minLength: 7, maxLength: 23 });
-    fc.assert(
-      fc.property(fixesArbitrary, delaysArbitrary, fc.integer({ min: 1, max: 9 }), (fixes, delaysMs, batchSize) => {
-        const arrivals = fixes.map((fix, index) => ({ fix, at: fix.t + (delaysMs[index % delaysMs.length] ?? 0) }));
-        const delayedFixes = sortBy(arrivals, 'at').map(({ fix }) => fix);
-        expect(detectTripsInBatches(chunk(delayedFixes, batchSize))).toEqual(detectTrips(fixes));
-      }),
-      PROPERTY_OPTIONS,
-    );
-  });
-
-  test('a call leaves the state that it was given unchanged', () => {
-    const scenario = parkAtHome().move(3, 50);
-    const { state } = addFixes(INITIAL_DETECTOR_STATE, scenario.takeFixes(), scenario.time);
-    const stateBefore = structuredClone(state);
-    addFixes(state, scenario.move(0.3, 5).rest(10).fixes, scenario.time);
-    expect(state).toEqual(stateBefore);
   });
 });
