@@ -3,6 +3,7 @@ import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { addClientVisit } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME, SUPERMARKET } from '../../../test/routeFixtures';
+import { pressButton } from '../../../test/tripDetailSteps';
 import type { Trip } from '../../domain/trip';
 import { writeDraft } from '../../logbook/draftStore';
 import { getTrip } from '../../logbook/tripStore';
@@ -10,10 +11,6 @@ import { getTrip } from '../../logbook/tripStore';
 const TO_CLIENT = buildRoute(HOME, CLIENT, '01-08T09:00');
 const FROM_CLIENT = buildRoute(CLIENT, HOME, '01-08T12:00');
 const TO_SUPERMARKET = buildRoute(HOME, SUPERMARKET, '01-10T09:00');
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 /** Renders Trips with an earlier visit to the client and one trip for each of `tripFields`. */
 async function renderTrips(...tripFields: Partial<Trip>[]) {

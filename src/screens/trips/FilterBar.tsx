@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { SearchField } from '../../components/SearchField';
@@ -35,13 +35,8 @@ export function FilterBar({ controls }: { controls: TripFilterControls }) {
 
   return (
     <View className="gap-1">
-      <View className="flex-row items-center gap-1.5">
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-1.5 py-1"
-        >
+      <View className="flex-row items-start gap-1 py-1">
+        <View className="flex-1 flex-row flex-wrap gap-x-1.5 gap-y-2">
           <FilterChip
             title={t('trips.filter.status')}
             allLabel={t('trips.filter.allStatuses')}
@@ -63,7 +58,7 @@ export function FilterBar({ controls }: { controls: TripFilterControls }) {
             value={chosenFilter.companyId}
             onChange={(companyId) => chooseFilter({ companyId })}
           />
-        </ScrollView>
+        </View>
         <IconButton
           small
           icon={isSearching ? 'close' : 'search'}

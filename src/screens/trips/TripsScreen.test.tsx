@@ -3,11 +3,8 @@ import { addCompany, addTrip, addVehicle, createTestDevice } from '../../../test
 import { renderApp } from '../../../test/renderApp';
 import { addClientVisit, saveHome } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME, SUPERMARKET } from '../../../test/routeFixtures';
+import { pressButton } from '../../../test/tripDetailSteps';
 import { storeAccountPlan } from '../../logbook/entitlement';
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 const queryRow = (destination: string) => screen.queryByRole('button', { name: new RegExp(`to ${destination}`) });
 

@@ -34,8 +34,9 @@ export function TripsScreen() {
   const selection = useTripSelection(filterControls.filterKey);
   const actions = useReviewActions(selection.endSelection);
 
+  const isSearching = filterControls.searchText !== null;
   // The results of a search or a preset need the room of the summary card, most of all above the keyboard.
-  const isLookingUp = filterControls.searchText !== null || filterControls.preset !== undefined;
+  const isLookingUp = isSearching || filterControls.preset !== undefined;
   const addTrip = () => navigation.navigate(canAddTrip ? 'AddTrip' : 'Subscription');
   const notices = (
     <>
@@ -60,7 +61,7 @@ export function TripsScreen() {
           {hasTrips && <TripsMenu onAddTrip={addTrip} onStartSelection={() => selection.selectTrips([])} />}
         </View>
       }
-      floatingAction={selection.isActive ? undefined : <RecordButton />}
+      floatingAction={selection.isActive || isSearching ? undefined : <RecordButton />}
       scrollable={!hasTrips}
       {...refreshProps}
     >
