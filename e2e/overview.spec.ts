@@ -71,6 +71,7 @@ test('confirming the commute distance shows the statutory allowance', async ({ a
   await app.pressButton(/Confirm 18\.6\skm/);
 
   await expect(app.getText('€10.26')).toBeVisible();
+  await expect(app.getText(/Above 50% over a year/)).toBeVisible();
   await app.checkScreen('overview-commute-allowance');
   await app.pressButton('Show more partners');
   await expect(app.getText('Kunde 02 GmbH')).toBeVisible();

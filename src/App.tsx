@@ -58,7 +58,13 @@ export function App({ services }: { services: Services }) {
   }, [isReady]);
 
   // The receiving app may still read a shared file after the share sheet has closed, so it is kept until this launch.
-  useEffect(() => services.files.deleteExportFiles(), [services]);
+  useEffect(() => {
+    try {
+      services.files.deleteExportFiles();
+    } catch (error) {
+      console.warn('Deleting old export files failed; the next launch retries', error);
+    }
+  }, [services]);
 
   if (!isReady) return null;
   return (

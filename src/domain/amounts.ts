@@ -34,3 +34,6 @@ export function calculateTripAmount(
   const rateCentPerKm = trip.category === 'business' ? rates.rateBusinessCentPerKm : rates.rateCommuteCentPerKm;
   return { rateCentPerKm, amountCents: Math.round((trip.legalKmTenths * rateCentPerKm) / 10) };
 }
+
+/** Above this share of a year's km, a vehicle is a business asset by law. */
+export const BUSINESS_ASSET_SHARE_PERCENT = 50;

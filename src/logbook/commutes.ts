@@ -1,8 +1,9 @@
-import { calculateCommuteAllowance, proposeCommuteDistanceKm, type CommuteAllowance } from '../domain/commuteAllowance';
+import { calculateCommuteAllowance, type CommuteAllowance } from '../domain/commuteAllowance';
 import { LIMITS } from '../domain/limits';
 import type { Company } from '../domain/records';
 import { sumTrips } from '../domain/totals';
 import type { Logbook } from './logbook';
+import { proposeCompanyCommuteKm } from './recordQueries';
 import { listPlainRecords, savePlainRecord } from './records';
 import type { ReportTrip } from './reportTrips';
 
@@ -10,7 +11,7 @@ export interface CompanyCommutes {
   company: Company;
   /** The commute part of the calculated expenses: km driven times the user's rate. */
   calculatedCents: number;
-  /** The confirmed one-way distance, or else a proposal from the commutes. */
+  /** The confirmed one-way distance, or else the proposal that the company form also makes. */
   oneWayKm: number;
   /** Null until the user has confirmed the one-way distance. */
   allowance: CommuteAllowance | null;
@@ -26,7 +27,7 @@ export function summariseCommutes(logbook: Logbook, trips: ReportTrip[]): Compan
     return {
       company,
       calculatedCents: sumTrips(commutes).amountCents,
-      oneWayKm: confirmedKm ?? Math.min(proposeCommuteDistanceKm(commutes), LIMITS.commuteDistanceKm),
+      oneWayKm: confirmedKm ?? Math.min(proposeCompanyCommuteKm(logbook, company.id), LIMITS.commuteDistanceKm),
       allowance: confirmedKm === null ? null : calculateCommuteAllowance(commutes, confirmedKm),
     };
   });

@@ -26,6 +26,7 @@ export const overview: typeof english = {
   byCompany: 'Nach Firma',
   byVehicle: 'Geschäftlicher Anteil',
   vehiclesOfAllCompanies: 'Für den Anteil eines Fahrzeugs zählen seine Fahrten für alle Firmen.',
+  highBusinessShare: 'Über {{share}} im Jahr zählt ein Fahrzeug zum Betriebsvermögen. Frag deine Kanzlei.',
   byPartner: 'Nach Geschäftspartner',
   showMorePartners: 'Weitere Partner anzeigen',
   commute: {

@@ -24,6 +24,7 @@ export const overview = {
   byCompany: 'By company',
   byVehicle: 'Business share by vehicle',
   vehiclesOfAllCompanies: 'A vehicle’s share counts its trips for all companies.',
+  highBusinessShare: 'Above {{share}} over a year, a vehicle counts as a business asset. Ask your tax advisor.',
   byPartner: 'By business partner',
   showMorePartners: 'Show more partners',
   commute: {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Metric } from '../../components/Metric';
+import { BUSINESS_ASSET_SHARE_PERCENT } from '../../domain/amounts';
 import type { Vehicle } from '../../domain/records';
 import { calculateCategoryPercentages, CLASSIFIED_CATEGORIES } from '../../domain/totals';
 import { useFormat } from '../../hooks/useFormat';
@@ -42,6 +43,11 @@ export function VehicleShareRow({ record: vehicle, totals, categories }: RecordT
       {otherShares.length > 0 && (
         <AppText variant="small" color="muted">
           {otherShares.join(' · ')}
+        </AppText>
+      )}
+      {vehicle.businessAssetSince === null && percentages.business > BUSINESS_ASSET_SHARE_PERCENT && (
+        <AppText variant="small" color="warning">
+          {t('overview.highBusinessShare', { share: formatPercent(BUSINESS_ASSET_SHARE_PERCENT / 100) })}
         </AppText>
       )}
     </View>
