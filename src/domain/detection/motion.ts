@@ -1,5 +1,4 @@
 import clamp from 'lodash/clamp';
-import findLastIndex from 'lodash/findLastIndex';
 import { getDistanceMeters } from '../geo';
 import { getAccuracyMeters, getElapsedSeconds, type LocationFix } from './locationFix';
 import type { DetectorState, Sample } from './state';
@@ -49,7 +48,7 @@ export function addSample(state: DetectorState, fix: LocationFix): Sample {
  */
 export function hasSustainedDriving(samples: Sample[]): boolean {
   const newest = samples.at(-1);
-  const slowIndex = findLastIndex(samples, (sample) => !isDriving(sample));
+  const slowIndex = samples.findLastIndex((sample) => !isDriving(sample));
   const origin = samples[Math.max(0, slowIndex)];
   if (!newest || !origin) return false;
   const accuracyMeters = Math.max(getAccuracyMeters(origin), getAccuracyMeters(newest));
