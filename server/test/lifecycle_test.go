@@ -22,6 +22,12 @@ type unreachableJobRunner struct{ fakes.JobRunner }
 
 func (*unreachableJobRunner) Ping(context.Context) error { return errors.New("connection refused") }
 
+func (r *unreachableJobRunner) EnqueueSignInMail(ctx context.Context, _ uuid.UUID) error {
+	return r.Ping(ctx)
+}
+
+func useUnreachableJobRunner(d *app.Dependencies) { d.JobRunner = &unreachableJobRunner{} }
+
 type verifierFunc func() (time.Time, error)
 
 func (f verifierFunc) VerifyReceipt(context.Context, uuid.UUID, api.PurchaseReceipt) (time.Time, error) {
@@ -34,10 +40,30 @@ func useVerifier(verify verifierFunc) func(*app.Dependencies) {
 
 func TestUnreachableJobQueueFailsReadinessButNotLiveness(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, func(d *app.Dependencies) { d.JobRunner = &unreachableJobRunner{} })
+	server := startServer(t, useUnreachableJobRunner)
 
 	server.anonymous.get("/ready").requireError(http.StatusServiceUnavailable, api.APIErrorCodeUnavailable)
 	server.anonymous.get("/health").requireStatus(http.StatusNoContent)
+}
+
+func TestUnreachableJobQueueMakesCodeRequestsUnavailable(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, useUnreachableJobRunner)
+
+	server.anonymous.requestCode(newEmail()).requireError(http.StatusServiceUnavailable, api.APIErrorCodeUnavailable)
+}
+
+func TestWriteInterruptedByDatabaseShutdownIsUnavailable(t *testing.T) {
+	t.Parallel()
+	d := startServerOn(t, createIsolatedDatabase(t)).createDriver()
+	lock := d.server.db.Begin()
+	defer lock.Rollback()
+	require.NoError(t, lock.Exec("SELECT FROM users FOR UPDATE").Error)
+	answer := lo.Async(func() response { return d.putTrip(d.newTrip()) })
+
+	d.server.terminateConnection("wait_event_type = 'Lock'")
+
+	(<-answer).requireError(http.StatusServiceUnavailable, api.APIErrorCodeUnavailable)
 }
 
 func TestDatabaseFailureIsNotReportedAsInvalidSession(t *testing.T) {
@@ -57,6 +83,15 @@ func TestPanicIsAnsweredWithoutItsDetails(t *testing.T) {
 	rejection := signedIn.redeemReceipt("receipt").requireError(http.StatusInternalServerError, api.APIErrorCodeInternal)
 
 	require.Equal(t, "internal server error", rejection.Message)
+}
+
+func TestPanicIsLoggedWithItsStackTrace(t *testing.T) {
+	t.Parallel()
+	server := startServer(t, useVerifier(func() (time.Time, error) { panic("broken verifier") }))
+
+	server.signIn(newEmail()).redeemReceipt("receipt")
+
+	require.Regexp(t, "broken verifier.*lifecycle_test.go", server.log.read())
 }
 
 func TestShutdownFinishesRunningRequest(t *testing.T) {

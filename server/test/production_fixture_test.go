@@ -4,8 +4,6 @@ import (
 	"context"
 	"io"
 	"net/http"
-	"os"
-	"path/filepath"
 	"testing"
 
 	"github.com/stretchr/testify/require"
@@ -20,7 +18,7 @@ type production struct {
 	*staging.Environment
 	t         *testing.T
 	anonymous client
-	logPath   string
+	log       logFile
 	stop      func() error
 }
 
@@ -31,7 +29,7 @@ func prepareProduction(t *testing.T) *production {
 	environment, err := staging.NewEnvironment(context.WithoutCancel(t.Context()))
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, environment.Close()) })
-	return &production{Environment: environment, t: t, anonymous: newClient(t, environment.BaseURL), logPath: filepath.Join(t.TempDir(), "log")}
+	return &production{Environment: environment, t: t, anonymous: newClient(t, environment.BaseURL), log: createLogFile(t)}
 }
 
 func startProduction(t *testing.T) *production {
@@ -48,20 +46,10 @@ func (p *production) runCommand(args ...string) error {
 func (p *production) migrateAndServe() {
 	p.t.Helper()
 	require.NoError(p.t, p.runCommand("migrate"))
-	logFile, err := os.Create(p.logPath)
-	require.NoError(p.t, err)
 	p.stop = runInBackground(p.t, func(ctx context.Context) error {
-		defer logFile.Close()
-		return cli.Run(ctx, []string{"serve"}, p.Variables, logFile)
+		return cli.Run(ctx, []string{"serve"}, p.Variables, p.log)
 	})
 	require.NoError(p.t, p.WaitUntilReady(p.t.Context()))
-}
-
-func (p *production) readLog() string {
-	p.t.Helper()
-	content, err := os.ReadFile(p.logPath)
-	require.NoError(p.t, err)
-	return string(content)
 }
 
 func (p *production) requestMail(request api.SignInCodeRequest) staging.Mail {

@@ -35,7 +35,7 @@ func TestMailIsRetriedAfterTemporaryFailure(t *testing.T) {
 	signedIn, _ := p.signIn(newEmail())
 
 	signedIn.get("/me").requireStatus(http.StatusOK)
-	require.Contains(t, p.readLog(), "relay answered 450")
+	require.Contains(t, p.log.read(), "relay answered 450")
 }
 
 func TestMailIsNotSentUnencryptedWhenRelayLacksSTARTTLS(t *testing.T) {
@@ -45,7 +45,7 @@ func TestMailIsNotSentUnencryptedWhenRelayLacksSTARTTLS(t *testing.T) {
 
 	p.anonymous.requestCode(newEmail()).requireStatus(http.StatusNoContent)
 
-	require.Eventually(t, func() bool { return strings.Contains(p.readLog(), "does not support STARTTLS") }, waitTimeout, pollInterval)
+	require.Eventually(t, func() bool { return strings.Contains(p.log.read(), "does not support STARTTLS") }, waitTimeout, pollInterval)
 }
 
 func TestPurgeJobDeletesExpiredRows(t *testing.T) {
@@ -126,7 +126,7 @@ func TestShutdownLogsNoError(t *testing.T) {
 
 	require.NoError(t, p.stop())
 
-	require.NotContains(t, p.readLog(), `"level":"ERROR"`)
+	require.NotContains(t, p.log.read(), `"level":"ERROR"`)
 }
 
 func TestLogIsJSONWithoutPersonalData(t *testing.T) {
@@ -148,7 +148,7 @@ func TestLogIsJSONWithoutPersonalData(t *testing.T) {
 	d.putTrip(d.newTrip()).requireStatus(http.StatusInternalServerError)
 	require.NoError(t, p.stop())
 
-	log := p.readLog()
+	log := p.log.read()
 	require.Contains(t, log, "violates check constraint")
 	for line := range strings.Lines(log) {
 		var entry map[string]any

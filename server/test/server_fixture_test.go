@@ -7,6 +7,8 @@ import (
 	"net"
 	"net/http"
 	"net/url"
+	"os"
+	"path/filepath"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -32,6 +34,7 @@ type testServer struct {
 	t         *testing.T
 	db        *database.Database
 	anonymous client
+	log       logFile
 	startedAt time.Time
 	elapsed   atomic.Int64
 	// stop shuts the server down and waits for it.
@@ -48,9 +51,10 @@ func startServerOn(t *testing.T, db *database.Database, overrides ...func(*app.D
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
 	server := &testServer{t: t, db: db, anonymous: newClient(t, "http://"+listener.Addr().String()), startedAt: time.Now().Truncate(time.Second)}
+	server.log = createLogFile(t)
 	dependencies := fakes.NewDependencies(db, io.Discard)
 	dependencies.Now = server.now
-	dependencies.Logger = slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
+	dependencies.Logger = slog.New(slog.NewTextHandler(io.MultiWriter(t.Output(), server.log), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	for _, override := range overrides {
 		override(&dependencies)
 	}
@@ -97,4 +101,32 @@ func (s *testServer) countRows(table string) int64 {
 	var rowCount int64
 	require.NoError(s.t, s.db.Table(table).Count(&rowCount).Error)
 	return rowCount
+}
+
+// terminateConnection waits for a connection that matches condition, and ends it as a shutdown of PostgreSQL does.
+func (s *testServer) terminateConnection(condition string) {
+	s.t.Helper()
+	statement := "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND " + condition
+	require.Eventually(s.t, func() bool { return s.db.Exec(statement).RowsAffected > 0 }, waitTimeout, pollInterval)
+}
+
+// logFile can be read while a server writes to it.
+type logFile struct {
+	*os.File
+	t *testing.T
+}
+
+func createLogFile(t *testing.T) logFile {
+	t.Helper()
+	file, err := os.Create(filepath.Join(t.TempDir(), "log"))
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, file.Close()) })
+	return logFile{file, t}
+}
+
+func (f logFile) read() string {
+	f.t.Helper()
+	content, err := os.ReadFile(f.Name())
+	require.NoError(f.t, err)
+	return string(content)
 }

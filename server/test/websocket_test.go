@@ -108,10 +108,7 @@ func TestWriteIsAnnouncedAfterListenerReconnects(t *testing.T) {
 	t.Parallel()
 	d := startServerOn(t, createIsolatedDatabase(t)).createDriver()
 	events := d.subscribe()
-	require.Eventually(t, func() bool {
-		const statement = "SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'LISTEN%'"
-		return d.server.db.Exec(statement).RowsAffected == 1
-	}, waitTimeout, pollInterval)
+	d.server.terminateConnection("query LIKE 'LISTEN%'")
 
 	trip := d.createTrip(api.TripStatusDraft)
 

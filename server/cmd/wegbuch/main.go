@@ -4,6 +4,7 @@ package main
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"os"
 	"os/signal"
 	"syscall"
@@ -11,9 +12,11 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"wegbuch/server/internal/cli"
+	"wegbuch/server/internal/jobs"
 )
 
 func main() {
+	jobs.RedirectRedisLog(slog.New(slog.NewJSONHandler(os.Stdout, nil)))
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	err := cli.Run(ctx, os.Args[1:], env.ToMap(os.Environ()), os.Stdout)
 	stop()

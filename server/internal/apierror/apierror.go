@@ -23,6 +23,7 @@ func (e *Error) Error() string { return e.Message }
 var (
 	ErrUnauthorized   = &Error{Code: api.APIErrorCodeUnauthorized, Message: "session token is missing, invalid, revoked or expired"}
 	ErrAccountDeleted = &Error{Code: api.APIErrorCodeAccountDeleted, Message: "account is deleted"}
+	ErrUnavailable    = &Error{Code: api.APIErrorCodeUnavailable, Message: "a dependency of the server is unreachable or too slow"}
 )
 
 // NewInvalidField reports that field violates a rule, which reason describes.

@@ -14,6 +14,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"wegbuch/server/api"
+	"wegbuch/server/internal/apierror"
 )
 
 // CodeLifetime is counted from the request, not from the delivery of the mail.
@@ -81,7 +82,10 @@ func (s *SignIn) RequestCode(ctx context.Context, emailInput string, language ap
 	if err != nil {
 		return fmt.Errorf("store code request: %w", err)
 	}
-	return s.MailQueue.EnqueueSignInMail(ctx, requestID)
+	if err := s.MailQueue.EnqueueSignInMail(ctx, requestID); err != nil {
+		return fmt.Errorf("%w: %w", apierror.ErrUnavailable, err)
+	}
+	return nil
 }
 
 // SendCode generates the code of a request, stores its hash and mails it. It does nothing if the request is already

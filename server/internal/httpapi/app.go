@@ -82,7 +82,7 @@ func NewApp(ctx context.Context, services Services, options Options) (*fiber.App
 		ProxyHeader:        fiber.HeaderXForwardedFor,
 		EnableIPValidation: true,
 	})
-	app.Use(h.logRequest, recover.New(), prepareRequest)
+	app.Use(h.logRequest, recover.New(recover.Config{PanicHandler: describePanic}), prepareRequest)
 	for _, middleware := range options.Middleware {
 		app.Use(middleware)
 	}

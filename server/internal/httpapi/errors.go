@@ -1,20 +1,18 @@
 package httpapi
 
 import (
-	"context"
-	"database/sql/driver"
 	"errors"
 	"fmt"
 	"math"
-	"net"
+	"runtime/debug"
 	"strconv"
 
 	"github.com/gofiber/fiber/v3"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/samber/lo"
 
 	"wegbuch/server/api"
 	"wegbuch/server/internal/apierror"
+	"wegbuch/server/internal/database"
 	"wegbuch/server/internal/logbook"
 )
 
@@ -35,9 +33,8 @@ var statusByErrorCode = map[api.APIErrorCode]int{
 }
 
 var (
-	errInternal    = &apierror.Error{Code: api.APIErrorCodeInternal, Message: "internal server error"}
-	errUnavailable = &apierror.Error{Code: api.APIErrorCodeUnavailable, Message: "a dependency of the server is unreachable or too slow"}
-	errBodyLimit   = &apierror.Error{
+	errInternal  = &apierror.Error{Code: api.APIErrorCodeInternal, Message: "internal server error"}
+	errBodyLimit = &apierror.Error{
 		Code:    api.APIErrorCodePayloadTooLarge,
 		Field:   "body",
 		Message: fmt.Sprintf("body: must not exceed %d bytes", maxBodyBytes),
@@ -70,8 +67,8 @@ func classifyError(err error) *apierror.Error {
 	if fiberError, ok := errors.AsType[*fiber.Error](err); ok {
 		return classifyFiberError(fiberError)
 	}
-	if isOutage(err) {
-		return errUnavailable
+	if database.IsOutage(err) {
+		return apierror.ErrUnavailable
 	}
 	return errInternal
 }
@@ -84,7 +81,7 @@ func classifyFiberError(err *fiber.Error) *apierror.Error {
 		return errUnknownRoute
 	case fiber.StatusRequestTimeout, fiber.StatusBadGateway:
 		// The upload stalled or broke off. A 4xx would tell the client not to retry it.
-		return errUnavailable
+		return apierror.ErrUnavailable
 	}
 	if err.Code >= fiber.StatusInternalServerError {
 		return errInternal
@@ -92,8 +89,7 @@ func classifyFiberError(err *fiber.Error) *apierror.Error {
 	return &apierror.Error{Code: api.APIErrorCodeInvalidRequest, Message: err.Message}
 }
 
-func isOutage(err error) bool {
-	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
-	_, isNetworkError := errors.AsType[net.Error](err)
-	return isConnectError || isNetworkError || errors.Is(err, context.DeadlineExceeded) || errors.Is(err, driver.ErrBadConn)
+// describePanic puts the stack trace into the error, which sendError logs.
+func describePanic(_ fiber.Ctx, value any) error {
+	return fmt.Errorf("panic: %v\n%s", value, debug.Stack())
 }

@@ -2,9 +2,10 @@ package httpapi
 
 import (
 	"context"
-	"errors"
+	"fmt"
 
 	"wegbuch/server/api"
+	"wegbuch/server/internal/apierror"
 )
 
 func (h handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.GetHealthResponseObject, error) {
@@ -13,7 +14,7 @@ func (h handlers) GetHealth(context.Context, api.GetHealthRequestObject) (api.Ge
 
 func (h handlers) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
 	if err := h.CheckReadiness(ctx); err != nil {
-		return nil, errors.Join(errUnavailable, err)
+		return nil, fmt.Errorf("%w: %w", apierror.ErrUnavailable, err)
 	}
 	return api.GetReadiness204Response{}, nil
 }
