@@ -20,8 +20,11 @@ import (
 )
 
 const (
-	maxBodyBytes   = 1 << 20
-	maxHeaderBytes = 8 << 10
+	maxBodyBytes = 1 << 20
+	// maxReadBodyBytes exceeds maxBodyBytes, because closing a connection with an unread body resets it, and the client
+	// may then miss the 413.
+	maxReadBodyBytes = 4 * maxBodyBytes
+	maxHeaderBytes   = 8 << 10
 	// requestTimeout is shorter than the app's 15 s, so that the app receives the error.
 	requestTimeout = 12 * time.Second
 	readTimeout    = 30 * time.Second
@@ -71,7 +74,7 @@ func NewApp(ctx context.Context, services Services, options Options) (*fiber.App
 	h := handlers{services}
 	app := fiber.New(fiber.Config{
 		Immutable:          true,
-		BodyLimit:          maxBodyBytes,
+		BodyLimit:          maxReadBodyBytes,
 		ReadBufferSize:     maxHeaderBytes,
 		ReadTimeout:        readTimeout,
 		WriteTimeout:       writeTimeout,

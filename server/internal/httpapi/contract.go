@@ -47,6 +47,9 @@ func newFormatValidator[Value any](parse func(string) (Value, error)) openapi3.S
 // enforceContract admits a request only if it matches an operation, its security requirement and its schemas.
 func (h handlers) enforceContract(router routers.Router) fiber.Handler {
 	return func(c fiber.Ctx) error {
+		if len(c.Request().Body()) > maxBodyBytes {
+			return errBodyLimit
+		}
 		request, err := adaptor.ConvertRequest(c, false)
 		if err != nil {
 			return errUnknownRoute
