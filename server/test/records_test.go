@@ -72,6 +72,17 @@ func TestFutureUpdatedAtIsCappedToServerTime(t *testing.T) {
 	require.Equal(t, api.NewInstant(d.server.now()), stored.UpdatedAt)
 }
 
+func TestUpdateWinsAlthoughServerClockIsBehindStoredRecord(t *testing.T) {
+	d := startWithDriver(t)
+	vehicle := samples.NewVehicle()
+	vehicle.UpdatedAt = api.NewInstant(d.server.now())
+	d.putRecord("/vehicles", vehicle).requireStatus(http.StatusOK)
+	d.server.advanceClock(-time.Minute)
+	vehicle.Name = newVehicleName
+
+	require.Equal(t, vehicle, decode[api.Vehicle](d.putRecord("/vehicles", vehicle)))
+}
+
 func TestZeroValuesOverwriteStoredValues(t *testing.T) {
 	d := startWithDriver(t)
 	cleared := d.vehicle

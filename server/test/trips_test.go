@@ -5,6 +5,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
@@ -77,6 +78,17 @@ func TestLaterTripEditWinsInEitherOrder(t *testing.T) {
 
 		require.Equal(t, "2", d.saveTrip(editTrip(trip, fmt.Sprint(editMinutes[1]), editMinutes[1])).Notes)
 	}
+}
+
+func TestTripEditWinsAlthoughServerClockIsBehindStoredTrip(t *testing.T) {
+	d := startWithDriver(t)
+	trip := d.newTrip()
+	trip.UpdatedAt = api.NewInstant(d.server.now())
+	d.saveTrip(trip)
+	d.server.advanceClock(-time.Minute)
+	trip.Notes = "edited"
+
+	require.Equal(t, "edited", d.saveTrip(trip).Notes)
 }
 
 func TestTripKeepsItsFirstOrigin(t *testing.T) {

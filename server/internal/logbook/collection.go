@@ -37,14 +37,13 @@ func (c *Collection[Record]) List(ctx context.Context, request PageRequest) (Pag
 // is stored afterwards.
 func (c *Collection[Record]) Put(ctx context.Context, userID uuid.UUID, id string, record Record) (Record, error) {
 	err := c.runUserTransaction(ctx, userID, func(tx *userTransaction) error {
-		updatedAt := c.selectUpdatedAt(&record)
-		*updatedAt = c.capToNow(*updatedAt)
-
 		var stored Record
 		result := tx.queryTable(c.table).Where("id = ?", id).Find(&stored)
 		if result.Error != nil {
 			return result.Error
 		}
+		updatedAt := c.selectUpdatedAt(&record)
+		*updatedAt = c.capUpdatedAt(*updatedAt, *c.selectUpdatedAt(&stored))
 		if result.RowsAffected > 0 && !c.isNewerVersion(record, stored) {
 			record = stored
 			return nil

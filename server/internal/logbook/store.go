@@ -44,10 +44,15 @@ type storage struct {
 	publishChange func(userID uuid.UUID)
 }
 
-// capToNow keeps a device whose clock runs fast from winning every later conflict.
-func (s *storage) capToNow(updatedAt api.Instant) api.Instant {
-	if now := api.NewInstant(s.now()); now.Before(updatedAt) {
-		return now
+// capUpdatedAt keeps a device whose clock runs fast from winning every later conflict. The limit is the current time, or
+// stored if that is later: an instance whose clock is behind the previous writer's must not make a new edit lose.
+func (s *storage) capUpdatedAt(requested, stored api.Instant) api.Instant {
+	limit := api.NewInstant(s.now())
+	if limit.Before(stored) {
+		limit = stored
 	}
-	return updatedAt
+	if limit.Before(requested) {
+		return limit
+	}
+	return requested
 }

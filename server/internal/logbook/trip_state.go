@@ -5,6 +5,7 @@ import (
 	"reflect"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"wegbuch/server/api"
 )
@@ -78,7 +79,7 @@ func collectCopies(states ...tripState) api.TripSet {
 
 // normaliseTrip returns trip as it would be stored on top of state.
 func (s *storage) normaliseTrip(trip api.Trip, state tripState) api.Trip {
-	trip.UpdatedAt = s.capToNow(trip.UpdatedAt)
+	trip.UpdatedAt = s.capUpdatedAt(trip.UpdatedAt, lo.FromPtr(state.trip).UpdatedAt)
 	trip.GpsKm = math.Round(trip.GpsKm*10) / 10
 	trip.Origin = state.resolveOrigin(trip.Origin)
 	return trip
