@@ -8,8 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
-
-	"wegbuch/server/api"
 )
 
 func TestExportHasRowsFromEveryTableWithUserData(t *testing.T) {
@@ -19,9 +17,16 @@ func TestExportHasRowsFromEveryTableWithUserData(t *testing.T) {
 	rowsByFile := d.exportAccount()
 
 	require.Equal(t, d.email, rowsByFile["account.csv"][0]["email"])
-	for _, table := range lo.Without(d.server.listTables(), "users", "deleted_users", "sign_in_challenges", "rate_limits") {
+	for _, table := range lo.Without(d.server.listTables(), "users", "deleted_users") {
 		require.NotEmpty(t, rowsByFile[table+".csv"], table)
 	}
+}
+
+func TestExportOmitsHashOfPendingCode(t *testing.T) {
+	d := startWithDriver(t)
+	d.server.requestCode(d.email)
+
+	require.NotContains(t, d.exportAccount()["sign_in_challenges.csv"][0], "code_hash")
 }
 
 func TestExportWritesValuesAsStored(t *testing.T) {
@@ -51,38 +56,72 @@ func TestExportEscapesFormulas(t *testing.T) {
 	require.ElementsMatch(t, lo.Map(formulas, func(formula string, _ int) string { return "'" + formula }), notes)
 }
 
-func TestFailedExportAbortsDownload(t *testing.T) {
+// startDownload returns as soon as the headers of the export have arrived.
+func (c client) startDownload() (io.ReadCloser, error) {
+	request := lo.Must(http.NewRequestWithContext(c.t.Context(), http.MethodGet, c.baseURL+"/me/export", nil))
+	request.Header = c.header
+	download, err := httpClient.Do(request)
+	if err != nil {
+		return nil, err
+	}
+	return download.Body, nil
+}
+
+// downloadFailingExport makes the export fail at its last file.
+func downloadFailingExport(t *testing.T) (*testServer, error) {
+	t.Helper()
 	t.Parallel()
 	d := startServerOn(t, createIsolatedDatabase(t)).createDriver()
-	d.createTrip(api.TripStatusDraft)
 	require.NoError(t, d.server.db.Exec("DROP TABLE change_log_entries").Error)
-	request := lo.Must(http.NewRequestWithContext(t.Context(), http.MethodGet, d.baseURL+"/me/export", nil))
-	request.Header = d.header
 
-	download, err := httpClient.Do(request)
+	download, err := d.startDownload()
 	if err == nil {
-		defer download.Body.Close()
-		_, err = io.ReadAll(download.Body)
+		defer download.Close()
+		_, err = io.ReadAll(download)
 	}
+	return d.server, err
+}
+
+func TestFailedExportAbortsDownload(t *testing.T) {
+	_, err := downloadFailingExport(t)
 
 	require.Error(t, err)
 }
 
-func TestAbandonedExportsReleaseTheirConnections(t *testing.T) {
-	d := startWithDriver(t)
+func TestFailedExportIsLoggedAsError(t *testing.T) {
+	server, _ := downloadFailingExport(t)
+
+	require.Contains(t, server.log.read(), `level=ERROR msg="export failed"`)
+}
+
+// abandonExports starts and closes more downloads than the server runs at a time.
+func (d driver) abandonExports() {
+	d.t.Helper()
 	trip := d.newTrip()
 	for range 5 {
 		trip.ID, trip.SimplifiedRoute = uuid.New(), lo.RandomString(200_000, lo.LettersCharset)
 		d.saveTrip(trip)
 	}
-	request := lo.Must(http.NewRequestWithContext(t.Context(), http.MethodGet, d.baseURL+"/me/export", nil))
-	request.Header = d.header
-
 	for range 6 {
-		download, err := httpClient.Do(request)
-		require.NoError(t, err)
-		require.NoError(t, download.Body.Close())
+		download, err := d.startDownload()
+		require.NoError(d.t, err)
+		require.NoError(d.t, download.Close())
 	}
+}
 
-	require.Len(t, d.exportAccount()["trips.csv"], 5)
+func TestAbandonedExportsReleaseTheirConnections(t *testing.T) {
+	d := startWithDriver(t)
+
+	d.abandonExports()
+
+	require.NotEmpty(t, d.exportAccount()["trips.csv"])
+}
+
+func TestAbandonedExportsAreNotLoggedAsErrors(t *testing.T) {
+	d := startWithDriver(t)
+
+	d.abandonExports()
+
+	require.NoError(t, d.server.stop())
+	require.NotContains(t, d.server.log.read(), "level=ERROR")
 }

@@ -2,6 +2,7 @@ package test
 
 import (
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -29,9 +30,10 @@ func TestPullsAndAccountShowNothingOfAnotherUser(t *testing.T) {
 func TestExportContainsNothingOfAnotherUser(t *testing.T) {
 	owner := startWithDriver(t)
 	owner.fillLogbook()
+	filesOfNewAccount := []string{"account.csv", "sessions.csv", "sign_in_challenges.csv", "rate_limits.csv"}
 
 	for name, rows := range owner.server.signIn(newEmail()).exportAccount() {
-		if name == "account.csv" || name == "sessions.csv" {
+		if slices.Contains(filesOfNewAccount, name) {
 			require.Len(t, rows, 1, name)
 		} else {
 			require.Empty(t, rows, name)

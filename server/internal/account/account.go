@@ -15,6 +15,9 @@ import (
 
 const defaultRateCentPerKm = 30
 
+// selectEmail links a user ID to the sign-in tables, whose rows are created before the account.
+const selectEmail = "(SELECT email FROM users WHERE id = ?)"
+
 // Service operates on whole accounts. Its methods fail with apierror.ErrAccountDeleted for an unknown user.
 type Service struct {
 	db            *gorm.DB
@@ -70,7 +73,6 @@ func (s *Service) FindRevision(ctx context.Context, userID uuid.UUID) (int64, er
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 	err := s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A sign-in locks the challenge before the user. The same order here rules out a deadlock.
-		const selectEmail = "(SELECT email FROM users WHERE id = ?)"
 		for _, statement := range []string{
 			"DELETE FROM sign_in_challenges WHERE email = " + selectEmail,
 			"DELETE FROM rate_limits WHERE subject = " + selectEmail,

@@ -16,10 +16,14 @@ import (
 // maxConcurrentExports keeps slow downloads, each of which holds a connection, from exhausting the pool.
 const maxConcurrentExports = 4
 
-// exportFiles select all columns, so that a new column is exported without a change here.
+// exportFiles select all columns, so that a new column is exported without a change here. The hash of a pending
+// code is left out, because six digits can be recovered from it.
 var exportFiles = []struct{ name, query string }{
 	{"account.csv", "SELECT * FROM users WHERE id = ?"},
 	{"sessions.csv", "SELECT * FROM sessions WHERE user_id = ? ORDER BY created_at"},
+	{"sign_in_challenges.csv", `SELECT email, request_id, language, mail_pending, expires_at, failure_count, last_failed_at
+		FROM sign_in_challenges WHERE email = ` + selectEmail},
+	{"rate_limits.csv", "SELECT * FROM rate_limits WHERE subject = " + selectEmail},
 	{"vehicles.csv", "SELECT * FROM vehicles WHERE user_id = ? ORDER BY name"},
 	{"companies.csv", "SELECT * FROM companies WHERE user_id = ? ORDER BY name"},
 	{"partners.csv", "SELECT * FROM partners WHERE user_id = ? ORDER BY name"},

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"errors"
 	"io"
 
 	"github.com/gofiber/fiber/v3"
@@ -34,8 +35,8 @@ func (h handlers) ExportAccount(ctx context.Context, _ api.ExportAccountRequestO
 		ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), writeTimeout)
 		defer cancel()
 		err := h.Exporter.WriteArchive(ctx, getSession(ctx).UserID, writer)
-		if err != nil {
-			h.Logger.Warn("export aborted", "error", err)
+		if isDownloadAbandoned := errors.Is(err, io.ErrClosedPipe); err != nil && !isDownloadAbandoned {
+			h.Logger.Error("export failed", "error", err)
 		}
 		// An error closes the connection, so that a client cannot mistake a truncated archive for a complete one.
 		writer.CloseWithError(err)
