@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"wegbuch/server/api"
+	"wegbuch/server/dev/staging"
 	"wegbuch/server/internal/billing"
 	"wegbuch/server/internal/database"
 )
@@ -18,14 +19,29 @@ import (
 func TestSignInMailIsInTheRequestedLanguage(t *testing.T) {
 	p := startProduction(t)
 
-	german := p.requestMail(api.SignInCodeRequest{Email: " Anna@Example.com"})
+	german := p.requestMail(api.SignInCodeRequest{Email: "anna@example.com"})
 	english := p.requestMail(api.SignInCodeRequest{Email: "ben@example.com", Language: new(api.SignInCodeRequestLanguageEn)})
 
-	require.Equal(t, "anna@example.com", german.Recipient)
 	require.Equal(t, german.FindCode()+" ist dein Anmeldecode für Wegbuch", german.Subject)
 	require.Contains(t, german.Body, "10 Minuten")
 	require.Equal(t, english.FindCode()+" is your Wegbuch sign-in code", english.Subject)
 	require.Contains(t, english.Body, "10 minutes")
+}
+
+func TestMailGoesToNormalisedAddressWithASCIIDomain(t *testing.T) {
+	mail := startProduction(t).requestMail(api.SignInCodeRequest{Email: " Anna@Müller.example"})
+
+	require.Equal(t, "anna@xn--mller-kva.example", mail.Recipient)
+}
+
+func TestMailToUnknownRecipientIsDroppedWithoutFailingTheJob(t *testing.T) {
+	p := startProduction(t)
+
+	p.anonymous.requestCode(staging.UnknownRecipient).requireStatus(http.StatusNoContent)
+
+	require.Eventually(t, func() bool { return strings.Contains(p.log.read(), "sign-in mail dropped") }, waitTimeout, pollInterval)
+	require.NoError(t, p.stop())
+	require.NotContains(t, p.log.read(), "job failed")
 }
 
 func TestMailIsRetriedAfterTemporaryFailure(t *testing.T) {

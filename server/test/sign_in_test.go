@@ -46,6 +46,14 @@ func TestEmailMatchesRegardlessOfCaseAndOuterSpaces(t *testing.T) {
 	require.Equal(t, d.getAccount().ID, second.getAccount().ID)
 }
 
+func TestEmailMatchesRegardlessOfOuterDirectionMarks(t *testing.T) {
+	d := startWithDriver(t)
+
+	second := d.server.signIn("\u202A" + d.email + "\u202C")
+
+	require.Equal(t, d.getAccount().ID, second.getAccount().ID)
+}
+
 func TestMalformedEmailIsRejected(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)

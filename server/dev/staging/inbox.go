@@ -15,9 +15,13 @@ import (
 	"github.com/emersion/go-smtp"
 )
 
+// UnknownRecipient is the address that an Inbox rejects permanently.
+const UnknownRecipient = "unknown@example.com"
+
 const (
-	inboxCapacity         = 100
-	mailboxBusyStatusCode = 450
+	inboxCapacity            = 100
+	mailboxBusyStatusCode    = 450
+	mailboxUnknownStatusCode = 550
 )
 
 var codePattern = regexp.MustCompile(`\b[0-9]{6}\b`)
@@ -77,6 +81,9 @@ func (s *inboxSession) Reset()                               {}
 func (s *inboxSession) Logout() error                        { return nil }
 
 func (s *inboxSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if recipient == UnknownRecipient {
+		return &smtp.SMTPError{Code: mailboxUnknownStatusCode, Message: "mailbox " + recipient + " does not exist"}
+	}
 	if s.inbox.PendingRejections.Add(-1) >= 0 {
 		// Real relays also quote the address in their reply.
 		return &smtp.SMTPError{Code: mailboxBusyStatusCode, Message: "mailbox " + recipient + " is busy"}

@@ -3,6 +3,7 @@ package auth
 import (
 	"context"
 	"crypto/rand"
+	"errors"
 	"fmt"
 	"math/big"
 	"net/netip"
@@ -19,6 +20,9 @@ import (
 
 // CodeLifetime is counted from the request, not from the delivery of the mail.
 const CodeLifetime = 10 * time.Minute
+
+// ErrUndeliverable is what a Mailer returns if no further attempt can reach the address.
+var ErrUndeliverable = errors.New("e-mail address is undeliverable")
 
 // SignInMail is the content of one sign-in mail.
 type SignInMail struct {

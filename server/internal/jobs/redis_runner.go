@@ -11,6 +11,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
 	"github.com/redis/go-redis/v9"
+
+	"wegbuch/server/internal/auth"
 )
 
 const (
@@ -86,7 +88,13 @@ func (r *RedisRunner) Start(worker Worker) error {
 		if err != nil {
 			return errors.Join(err, asynq.SkipRetry)
 		}
-		return worker.SendCode(ctx, requestID)
+		err = worker.SendCode(ctx, requestID)
+		if errors.Is(err, auth.ErrUndeliverable) {
+			// Usually the user has mistyped the address, which needs neither a retry nor an alert.
+			r.logger.Warn("sign-in mail dropped", "error", err)
+			return nil
+		}
+		return err
 	})
 	if err := r.server.Start(mux); err != nil {
 		return err

@@ -5,15 +5,20 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
+	"golang.org/x/net/idna"
 
 	"wegbuch/server/internal/auth"
 	"wegbuch/server/internal/config"
 )
 
-const smtpTimeout = 10 * time.Second
+const (
+	smtpTimeout             = 10 * time.Second
+	minPermanentFailureCode = 500
+)
 
 // SMTPMailer is an auth.Mailer that opens one connection per mail.
 type SMTPMailer struct {
@@ -49,8 +54,8 @@ func (m *SMTPMailer) SendSignInMail(ctx context.Context, mail auth.SignInMail) e
 	if err := message.From(m.from); err != nil {
 		return fmt.Errorf("set sender: %w", err)
 	}
-	if message.To(mail.Email) != nil {
-		return errors.New("recipient is not a valid RFC 5322 address")
+	if recipient, err := encodeDomain(mail.Email); err != nil || message.To(recipient) != nil {
+		return fmt.Errorf("%w: not a valid RFC 5322 address", auth.ErrUndeliverable)
 	}
 	text := signInTexts[mail.Language]
 	message.Subject(fmt.Sprintf(text.subject, mail.Code))
@@ -59,12 +64,27 @@ func (m *SMTPMailer) SendSignInMail(ctx context.Context, mail auth.SignInMail) e
 
 	err := m.client.DialAndSendWithContext(ctx, message)
 	if rejection, ok := errors.AsType[*gomail.SendError](err); ok {
-		// The error's text and the relay's reply both quote the recipient.
-		return fmt.Errorf("relay answered %d while %s", rejection.ErrorCode(), rejection.Reason)
+		return describeRejection(rejection)
 	}
 	if message.IsDelivered() {
 		// Only QUIT can have failed. A retry would invalidate the code that is on its way.
 		return nil
+	}
+	return err
+}
+
+// encodeDomain converts a domain such as müller.de to Punycode, since many relays accept only ASCII.
+func encodeDomain(email string) (string, error) {
+	localPart, domain, _ := strings.Cut(email, "@")
+	encodedDomain, err := idna.Lookup.ToASCII(domain)
+	return localPart + "@" + encodedDomain, err
+}
+
+// describeRejection omits the error's text and the relay's reply, which both quote the recipient.
+func describeRejection(rejection *gomail.SendError) error {
+	err := fmt.Errorf("relay answered %d while %s", rejection.ErrorCode(), rejection.Reason)
+	if rejection.Reason == gomail.ErrSMTPRcptTo && rejection.ErrorCode() >= minPermanentFailureCode {
+		return fmt.Errorf("%w: %w", auth.ErrUndeliverable, err)
 	}
 	return err
 }
