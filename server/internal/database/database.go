@@ -11,6 +11,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -40,7 +41,7 @@ func Open(databaseURL string) (*Database, error) {
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = connectTimeout
 	}
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUUIDCodec))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	pool.SetConnMaxLifetime(maxConnectionLifetime)
@@ -55,6 +56,12 @@ func Open(databaseURL string) (*Database, error) {
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
 	return &Database{DB: db, config: config}, nil
+}
+
+// registerUUIDCodec spares pgx its fallback for uuid.UUID, which formats and parses each value after a failed attempt.
+func registerUUIDCodec(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // OpenDedicatedConnection opens a connection outside the pool, as LISTEN requires.
