@@ -29,6 +29,25 @@ export function updatePreferences(logbook: Logbook, update: Partial<Preferences>
   commitChange(logbook, () => writeValue(logbook.database, PREFERENCES, { ...getPreferences(logbook), ...update }));
 }
 
+const RECENT_TRIP_COUNT = 10;
+
+function findUsualRecordId({ database }: Logbook, column: 'vehicle_id' | 'company_id'): string | null {
+  const [row] = database.queryRows<{ id: string }>(
+    `SELECT id FROM (SELECT ${column} AS id, start_at FROM trips ORDER BY start_at DESC LIMIT ?)
+     GROUP BY id ORDER BY COUNT(*) DESC, MAX(start_at) DESC LIMIT 1`,
+    [RECENT_TRIP_COUNT],
+  );
+  return row?.id ?? null;
+}
+
+/** The defaults do not sync, so a restored device takes the vehicle and company that most recent trips have. */
+export function restoreTripDefaults(logbook: Logbook): void {
+  updatePreferences(logbook, {
+    defaultVehicleId: findUsualRecordId(logbook, 'vehicle_id'),
+    defaultCompanyId: findUsualRecordId(logbook, 'company_id'),
+  });
+}
+
 function chooseDefault<Entity extends Vehicle | Company>(records: Entity[], preferredId: string | null) {
   const activeRecords = records.filter(({ archived }) => !archived);
   // Two devices can each archive one of the last two records; trips then still need one.

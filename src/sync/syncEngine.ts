@@ -4,6 +4,7 @@ import type { SessionApi } from '../account/sessionApi';
 import { ApiError } from '../api/apiError';
 import type { Logbook } from '../logbook/logbook';
 import { countUnsentChanges } from '../logbook/outbox';
+import { restoreTripDefaults } from '../logbook/preferences';
 import { isRestored, markRestored } from '../logbook/pullState';
 import type { Services } from '../services/services';
 import { getBackoffDelayMs } from './backoff';
@@ -61,6 +62,7 @@ export function createSyncEngine(services: Services, sessionApi: SessionApi, log
 
   function completeRestore(): void {
     if (statusStore.getState().isRestored) return;
+    restoreTripDefaults(logbook);
     markRestored(logbook);
     statusStore.setState({ isRestored: true, restoreProgress: null });
   }

@@ -16,6 +16,7 @@ import { getEntitlement } from '../logbook/entitlement';
 import { commitChange, type Logbook } from '../logbook/logbook';
 import { countUnsentChanges, hasUnsentTripChange } from '../logbook/outbox';
 import { findOrCreatePartner } from '../logbook/partners';
+import { findTripDefaults } from '../logbook/preferences';
 import { getCursor } from '../logbook/pullState';
 import { findPlainRecord, savePlainRecord } from '../logbook/records';
 import { deleteTrip, editTrip } from '../logbook/tripCommands';
@@ -210,6 +211,19 @@ describe('restore', () => {
     await device.sync();
     expect(new Set(requests)).toEqual(new Set(['GET /me', 'GET /changelog']));
     expect(readSyncedState(device.logbook).entries).toHaveLength(597);
+  });
+
+  test('new trips get the vehicle of the recent trips, not the first one that was pulled', async () => {
+    const first = await createOnboardedDevice(api.url);
+    const usualVehicle = addVehicle(first.logbook, { name: 'Kangoo' });
+    await first.sync();
+    addTrip(first.logbook, { vehicleId: usualVehicle.id });
+    await first.sync();
+    const second = await signInTestDevice(api.url, first.email);
+
+    await second.sync();
+
+    expect(findTripDefaults(second.logbook)?.vehicleId).toBe(usualVehicle.id);
   });
 
   test('a new account needs none', async () => {
