@@ -79,6 +79,14 @@ function editAndReviewTrip(logbook: Logbook, tripId: string, edit: Partial<TripC
   return trip.status === 'draft' ? markTripReviewed(logbook, tripId) : trip;
 }
 
+/** False if `classifyTrips` would skip all of `tripIds`, whatever the choice. */
+export function canClassifyTrips(logbook: Logbook, tripIds: string[]): boolean {
+  return tripIds.some((tripId) => {
+    const status = findTripSummary(logbook, tripId)?.status;
+    return (status === 'draft' || status === 'reviewed') && !hasUncommittedFields(logbook, tripId);
+  });
+}
+
 /** Applies `choice` and marks the drafts among the trips reviewed. */
 export function classifyTrips(logbook: Logbook, tripIds: string[], choice: CategoryChoice): BulkResult {
   const items = tripIds.map((tripId) => ({ tripId }));

@@ -83,7 +83,7 @@ export const recording = {
     manual: 'Recording',
     detected: 'Drive detected',
     since: 'Since {{time}}',
-    waitingForGps: 'Waiting for GPS …',
+    waitingForGps: 'Waiting for GPS…',
   },
   button: {
     start: 'Start trip',

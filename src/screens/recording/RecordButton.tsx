@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { convertKmToTenths } from '../../domain/trip';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordingStatus } from '../../hooks/useRecordingStatus';
@@ -21,6 +22,7 @@ export function RecordButton() {
   const { recorder, logbook } = useWorkspace();
   const isRecording = useRecordingStatus(({ liveTrip }) => liveTrip !== null);
   const [isBusy, setIsBusy] = useState(false);
+  const { isBlocking, startBlocking } = useDoubleTapGuard();
 
   async function startTrip() {
     const result = await recorder.startTrip();
@@ -50,6 +52,7 @@ export function RecordButton() {
 
   async function handlePress() {
     setIsBusy(true);
+    startBlocking();
     if (isRecording) await stopTrip().catch(showError);
     else await startTrip().catch((error) => showError(error, t('recording.button.startFailed')));
     setIsBusy(false);
@@ -61,7 +64,7 @@ export function RecordButton() {
       variant={isRecording ? 'navy' : 'gold'}
       icon={isRecording ? 'stop' : 'play'}
       label={t(isRecording ? 'recording.button.stop' : 'recording.button.start')}
-      loading={isBusy}
+      loading={isBusy || isBlocking}
       onPress={handlePress}
     />
   );

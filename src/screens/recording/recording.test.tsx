@@ -63,9 +63,10 @@ test('a manual trip shows its live km and is saved by Stop', async () => {
   const device = await createRecordingDevice();
   await renderOffline(device);
   await pressButton('Start trip');
-  expect(screen.getByText('Waiting for GPS …')).toBeOnTheScreen();
+  expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
   await act(() => device.play(device.scenario.move(1.2, 50)));
   expect(screen.getByText('1.2 km')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Stop trip' })).toBeEnabled());
   await pressButton('Stop trip');
   expect(screen.getByText('Trip saved: 1.2 km')).toBeOnTheScreen();
 });
@@ -73,8 +74,16 @@ test('a manual trip shows its live km and is saved by Stop', async () => {
 test('stopping a manual trip under the minimum length says so', async () => {
   await renderOffline(await createTestDevice());
   await pressButton('Start trip');
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Stop trip' })).toBeEnabled());
   await pressButton('Stop trip');
   expect(screen.getByText('Not saved: the trip was shorter than your minimum of 0.5 km.')).toBeOnTheScreen();
+});
+
+test('a double tap on Start does not stop the trip again', async () => {
+  await renderOffline(await createTestDevice());
+  await pressButton('Start trip');
+  await pressButton('Stop trip');
+  expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
 });
 
 test('switching auto-detect off stops the location updates', async () => {

@@ -40,7 +40,7 @@ export function QueueTripCard({ tripId, actions }: { tripId: string; actions: Re
   return (
     <Card padded={false}>
       {route ? <RoutePreview route={route} height={mapHeight} /> : null}
-      <View className="gap-3 p-4">
+      <View className="gap-3 p-4" style={actions.buttonStyle}>
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
             <Metric size="large" value={kmValue} unit="km" />

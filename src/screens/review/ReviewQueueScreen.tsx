@@ -74,7 +74,11 @@ export function ReviewQueueScreen({ navigation }: StackScreenProps<'ReviewQueue'
   return (
     <StackScreen
       title={t('review.queue.title')}
-      footer={<CategoryButtons large onChoose={(category) => actions.chooseCategory([tripId], category)} />}
+      footer={
+        <View style={actions.buttonStyle}>
+          <CategoryButtons large onChoose={(category) => actions.chooseCategory([tripId], category)} />
+        </View>
+      }
     >
       <View className="flex-row items-center gap-4 pl-1">
         <View className="flex-1 gap-1.5">

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { addClientVisit } from '../../../test/reviewFixtures';
@@ -181,6 +181,24 @@ describe('queue', () => {
 
     expect(getTrips()).toMatchObject([{ status: 'draft' }, { status: 'reviewed' }]);
     expect(screen.getByText('Trip 2 of 2')).toBeOnTheScreen();
+  });
+
+  test('the second tap of a double tap does not classify the next draft', async () => {
+    const { getTrips } = await openQueue();
+
+    pressButton('Mark as private');
+    pressButton('Mark as private');
+
+    expect(getTrips()).toMatchObject([{ status: 'draft' }, { status: 'reviewed' }]);
+  });
+
+  test('no purpose is asked for a draft that would be skipped for its uncommitted text', async () => {
+    const { logbook, getTrips } = await openQueue();
+    act(() => getTrips().forEach(({ id }) => writeDraft(logbook, id, { partnerName: 'Pap' })));
+
+    pressButton('Mark as business');
+
+    expect(screen.getByText('Has unsaved entries – open it first')).toBeOnTheScreen();
   });
 
   test('a skipped draft is offered again at the end', async () => {

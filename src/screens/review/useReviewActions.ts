@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hideToast } from '../../components/toastStore';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { getFinalisePreview } from '../../logbook/finaliseWarnings';
 import {
   acceptSuggestions,
+  canClassifyTrips,
   classifyTrips,
   finaliseTrips,
   markTripsReviewed,
@@ -34,6 +36,7 @@ export function useReviewActions(onTripsChanged?: () => void) {
   const showToast = useToast();
   const showError = useErrorToast();
   const [prompt, setPrompt] = useState<ReviewPrompt | null>(null);
+  const { isBlocking, startBlocking } = useDoubleTapGuard();
 
   function openPrompt(newPrompt: ReviewPrompt): void {
     // The previous command's toast would cover the prompt's fields.
@@ -42,7 +45,10 @@ export function useReviewActions(onTripsChanged?: () => void) {
   }
 
   function reportResult(outcome: ReviewOutcome, result: BulkResult): void {
-    if (result.changes.length > 0) onTripsChanged?.();
+    if (result.changes.length > 0) {
+      startBlocking();
+      onTripsChanged?.();
+    }
     if (result.skippedTrips.length > 0) {
       openPrompt({ type: 'skipped', outcome, result });
       return;
@@ -78,6 +84,8 @@ export function useReviewActions(onTripsChanged?: () => void) {
 
   return {
     prompt,
+    /** For the buttons that classify a draft. After a command, those of the next draft may be under the finger. */
+    buttonStyle: { pointerEvents: isBlocking ? 'none' : 'auto' } as const,
     closePrompt: () => setPrompt(null),
     undoResult,
     applyChoice,
@@ -87,8 +95,10 @@ export function useReviewActions(onTripsChanged?: () => void) {
     markReviewed: (tripId: string) => runCommand('reviewed', () => markTripsReviewed(logbook, [tripId])),
     showSuggestions: () => openPrompt({ type: 'suggestions', suggestedTrips: listSuggestedTrips(logbook) }),
     chooseCategory(tripIds: string[], category: CategoryChoice['category']): void {
-      if (category === 'business') openPrompt({ type: 'business', tripIds });
-      else applyChoice(tripIds, { category });
+      if (category !== 'business') applyChoice(tripIds, { category });
+      else if (canClassifyTrips(logbook, tripIds)) openPrompt({ type: 'business', tripIds });
+      // What the user typed into the sheet would be lost, so the command reports at once why it skips each trip.
+      else applyChoice(tripIds, { category, purpose: '', partnerName: '' });
     },
     requestFinalise(tripIds: string[]): void {
       // Without a reviewed trip there is nothing to confirm; the command then only reports why it skips each.

@@ -73,7 +73,7 @@ export function TripRow({ tripId, actions, selection, getTripTexts }: TripRowPro
             onLongPress={handleLongPress}
           />
           {isDraft && !selection.isActive && (
-            <View className="-mt-1 px-3 pb-3">
+            <View className="-mt-1 px-3 pb-3" style={actions.buttonStyle}>
               <DraftAction
                 entry={isSuggestionDismissed ? { ...entry, suggestion: undefined } : entry}
                 actions={actions}
