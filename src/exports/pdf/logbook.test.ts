@@ -126,6 +126,15 @@ test('shows the statutory allowance beside the calculated commute amount', async
   expect(cover).toContain('Brandt Design 18.6 km 1 €11.16 €6.84');
 });
 
+test('does not print the end of the recording as a change', async () => {
+  const { id } = addTripOnDay(4);
+  appendChangeLogEntry(logbook, { tripId: id, field: 'status', oldValue: 'recording', newValue: 'draft' });
+
+  const [, tripPage] = await exportPages();
+
+  expect(tripPage).not.toContain('Recording');
+});
+
 test('prints later changes with their trip', async () => {
   const trip = addTripOnDay(4, { status: 'reviewed' });
   editTrip(logbook, trip.id, { purpose: 'Workshop' });

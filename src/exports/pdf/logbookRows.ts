@@ -38,9 +38,9 @@ const ANNOTATION_COLUMNS = [{ widthPt: 218, alignsRight: true }, { widthPt: 6 },
 
 const PRIVATE_FIELDS: ChangeLogField[] = ['startAddress', 'endAddress', 'purpose', 'partner', 'notes', 'appendedNote'];
 
-/** Reviewing and finalising are the normal course, which the status column shows. */
-function isRoutineChange({ field, newValue, applied }: ReportChange): boolean {
-  return applied && field === 'status' && newValue !== 'draft';
+/** The end of the recording, reviewing and finalising are the normal course, which the status column shows. */
+function isRoutineChange({ field, oldValue, newValue, applied }: ReportChange): boolean {
+  return applied && field === 'status' && (oldValue === 'recording' || newValue !== 'draft');
 }
 
 /** Creates the table rows of the PDF logbook. It translates each fixed text once, not once per trip. */

@@ -33,7 +33,7 @@ export const exportDocuments: typeof english = {
       notes: 'Notizen',
       documentNumber: 'Belegnummer',
     },
-    origins: { recorded: 'GPS', manual: 'Manuell erfasst', derived: 'GPS (geteilt oder zusammengeführt)' },
+    origins: { recorded: 'GPS', manual: 'Manuell erfasst', derived: 'GPS (aufgeteilt oder verbunden)' },
   },
   receipt: {
     title: 'Eigenbeleg Fahrtkosten',
