@@ -8,7 +8,7 @@ export function normaliseText(text: string): string {
 
 /** Returns the form of `text` that searches compare. SQLite's own case folding covers ASCII only. */
 export function createSearchKey(text: string): string {
-  return normaliseText(text).toLowerCase().replaceAll('ß', 'ss');
+  return normaliseText(text).toLowerCase().replaceAll('ß', 'ss').replace(/\s+/g, ' ');
 }
 
 const UMLAUT_SPELLINGS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue' };

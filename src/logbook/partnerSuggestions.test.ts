@@ -19,3 +19,10 @@ test('a complete name is known and not suggested again', async () => {
 
   expect(getPartnerSuggestions(logbook, 'kranich gmbh')).toEqual({ partners: [], isKnownName: true });
 });
+
+test('a name with a doubled space creates no second partner', async () => {
+  const { logbook } = await createTestDevice();
+  const partner = findOrCreatePartner(logbook, 'Kranich GmbH');
+
+  expect(findOrCreatePartner(logbook, 'Kranich  GmbH').id).toBe(partner.id);
+});
