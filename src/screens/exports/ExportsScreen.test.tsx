@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addFinalisedTrip } from '../../../test/exportFixtures';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
@@ -51,4 +51,14 @@ test('a launch deletes old export files', async () => {
   await renderApp(device);
 
   expect(device.services.files.storedFiles.size).toBe(0);
+});
+
+test('Overview moves on to the new month when the app returns after a month end', async () => {
+  await openTab('Overview');
+
+  await act(async () => device.services.appState.setForeground(false));
+  device.services.clock.setTime(Date.parse('2027-02-01T09:00+01:00'));
+  await act(async () => device.services.appState.setForeground(true));
+
+  expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
 });

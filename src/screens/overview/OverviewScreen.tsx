@@ -4,7 +4,7 @@ import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { TabScreen } from '../../components/TabScreen';
-import { getCalendarPeriod } from '../../domain/periods';
+import { getCalendarPeriod, type Period } from '../../domain/periods';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useToday } from '../../hooks/useToday';
@@ -21,7 +21,8 @@ export function OverviewScreen() {
   const { t } = useTranslation();
   const { formatDate, formatKm } = useFormat();
   const today = useToday();
-  const [period, setPeriod] = useState(() => getCalendarPeriod('month', today));
+  const [chosenPeriod, setPeriod] = useState<Period>();
+  const period = chosenPeriod ?? getCalendarPeriod('month', today);
   const [companyId, setCompanyId] = useState<string | null>(null);
   const [isCompanySheetOpen, setIsCompanySheetOpen] = useState(false);
   const companies = useLogbookQuery(listPlainRecords<'companies'>, 'companies');
