@@ -8,7 +8,7 @@ test.each([
   ['en', 'appendedNote', '', 'Parking fee', ['Note added', null, 'Parking fee']],
   ['en', 'merge', '10.2 + 4.0', '14.2', ['Trips merged', '10.2\u00A0km + 4.0\u00A0km', '14.2\u00A0km']],
   ['de', 'odoEnd', '', '48809', ['Kilometerstand Ende', '(leer)', '48.809\u00A0km']],
-  ['de', 'split', '14.2', '10.2 + 4.0', ['Fahrt geteilt', '14,2\u00A0km', '10,2\u00A0km + 4,0\u00A0km']],
+  ['de', 'split', '14.2', '10.2 + 4.0', ['Fahrt aufgeteilt', '14,2\u00A0km', '10,2\u00A0km + 4,0\u00A0km']],
 ])('formats in %s a change of %s from "%s" to "%s"', (language, field, oldValue, newValue, expected) => {
   const actual = formatChangeLogEntry(createI18n(language), { field, oldValue, newValue, applied: true });
 

@@ -1,15 +1,17 @@
 import countBy from 'lodash/countBy';
+import { hasOdometerDeviation } from '../domain/trip';
 import type { Logbook } from './logbook';
 import { hasOverlappingTrip } from './overlaps';
 import { selectTripSummaries, type TripSummary } from './tripSummaries';
 
-export type FinaliseWarning = 'missingAddress' | 'overlap';
+export type FinaliseWarning = 'missingAddress' | 'overlap' | 'odometerDeviation';
 
 /** Lists the defects that do not prevent finalising `trip`, but cannot be corrected afterwards. */
 export function findFinaliseWarnings(logbook: Logbook, trip: TripSummary): FinaliseWarning[] {
   const warnings: FinaliseWarning[] = [];
   if (trip.startAddress === '' || trip.endAddress === '') warnings.push('missingAddress');
   if (hasOverlappingTrip(logbook, trip)) warnings.push('overlap');
+  if (hasOdometerDeviation(trip)) warnings.push('odometerDeviation');
   return warnings;
 }
 

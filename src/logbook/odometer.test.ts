@@ -1,5 +1,11 @@
 import { addTrip, createTestDevice } from '../../test/fixtures';
-import { addOdometerReading, deleteOdometerReading, getVehicleOdometer, proposeOdometer } from './odometer';
+import {
+  addOdometerReading,
+  deleteOdometerReading,
+  findGapBeforeTrip,
+  getVehicleOdometer,
+  proposeOdometer,
+} from './odometer';
 import { fillOdometerGap } from './odometerGaps';
 import { findPlainRecord } from './records';
 
@@ -37,4 +43,21 @@ test('deleting a mistyped reading restores the odometer of the vehicle', async (
   deleteOdometerReading(logbook, addOdometerReading(logbook, vehicle.id, 10_240));
 
   expect(findPlainRecord(logbook, 'vehicles', vehicle.id).odometerKm).toBe(1000);
+});
+
+test('a reading taken on arrival counts the trip that is still being recorded', async () => {
+  const { logbook, services, vehicle } = await createDeviceWithTrip();
+  addTrip(logbook, { startAt: services.clock.getTime() - HOUR_MS, gpsKm: 12, status: 'recording' });
+
+  addOdometerReading(logbook, vehicle.id, 1036);
+
+  expect(getVehicleOdometer(logbook, vehicle.id).gaps).toEqual([]);
+});
+
+test('mistyped odometer values of a trip are a gap before that trip', async () => {
+  const { logbook, services } = await createDeviceWithTrip();
+
+  const trip = addTrip(logbook, { startAt: services.clock.getTime() - HOUR_MS, odoStart: 1204, odoEnd: 1214 });
+
+  expect(findGapBeforeTrip(logbook, trip)).toMatchObject({ expectedKm: 1024, differenceKm: 180 });
 });

@@ -1,6 +1,12 @@
 import { selectRecords } from '../db/table';
 import { plainTables } from '../db/tables';
-import { calculateOdometer, type OdometerTrip, type TripOdometer, type VehicleOdometer } from '../domain/odometer';
+import {
+  calculateOdometer,
+  type OdometerGap,
+  type OdometerTrip,
+  type TripOdometer,
+  type VehicleOdometer,
+} from '../domain/odometer';
 import type { OdometerReading } from '../domain/records';
 import type { Trip } from '../domain/trip';
 import { commitChange, type Logbook } from './logbook';
@@ -20,12 +26,13 @@ export function listOdometerReadings(logbook: Logbook, vehicleId: string): Odome
   return selectRecords(logbook.database, plainTables.odometerReadings, clauses, [vehicleId]);
 }
 
+/** Includes the open trip: a reading taken on arrival precedes the detection of that trip's end by five minutes. */
 function listOdometerTrips(logbook: Logbook, vehicleId: string, { fromTime, toTime }: TimeRange): OdometerTrip[] {
   // One JSON value crosses from SQLite to JavaScript several times faster than thousands of rows.
   const [row] = logbook.database.queryRows<{ trips: string }>(
     `SELECT json_group_array(json_object('id', id, 'startAt', start_at, 'endAt', end_at,
               'gpsKm', gps_km, 'odoStart', odo_start, 'odoEnd', odo_end)) AS trips
-     FROM trips WHERE vehicle_id = ? AND start_at BETWEEN ? AND ? AND status <> 'recording'`,
+     FROM trips WHERE vehicle_id = ? AND start_at BETWEEN ? AND ?`,
     [vehicleId, fromTime, toTime],
   );
   return JSON.parse(row?.trips ?? '[]');
@@ -46,13 +53,22 @@ export function getVehicleOdometer(logbook: Logbook, vehicleId: string, range = 
   );
 }
 
-/** Returns the values that continue from the vehicle's previous trip; undefined while `trip` is being recorded. */
+/** Returns the values that continue from the vehicle's previous trip. */
 export function proposeOdometer(
   logbook: Logbook,
   trip: Pick<Trip, 'id' | 'vehicleId' | 'startAt'>,
 ): TripOdometer | undefined {
   const range = { fromTime: trip.startAt, toTime: trip.startAt };
   return getVehicleOdometer(logbook, trip.vehicleId, range).valuesByTripId.get(trip.id);
+}
+
+/** Returns the gap before `trip`, if its own odometer values cause one that exceeds the tolerance. */
+export function findGapBeforeTrip(
+  logbook: Logbook,
+  trip: Pick<Trip, 'id' | 'vehicleId' | 'startAt'>,
+): OdometerGap | undefined {
+  const { gaps } = getVehicleOdometer(logbook, trip.vehicleId, { fromTime: trip.startAt, toTime: trip.startAt });
+  return gaps.find(({ source, exceedsTolerance }) => source.id === trip.id && exceedsTolerance);
 }
 
 /** Keeps `Vehicle.odometerKm` equal to the newest reading. */

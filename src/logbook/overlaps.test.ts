@@ -42,3 +42,10 @@ test('finalising warns of a missing address and of an overlap', async () => {
 
   expect(findFinaliseWarnings(logbook, trip)).toEqual(['missingAddress', 'overlap']);
 });
+
+test('finalising warns about odometer km that deviate from the GPS km', async () => {
+  const { logbook } = await createTestDevice();
+  const trip = addTrip(logbook, { gpsKm: 10, odoStart: 48_809, odoEnd: 48_918 });
+
+  expect(findFinaliseWarnings(logbook, trip)).toEqual(['odometerDeviation']);
+});

@@ -38,7 +38,7 @@ export const common: typeof english = {
       'Wegbuch konnte diese Ansicht nicht öffnen. Es wurde nichts gelöscht. Falls es wieder passiert, prüfe den freien Speicher deines Handys und starte die App neu.',
   },
   errors: {
-    unexpected: 'Das Speichern hat nicht geklappt. Nichts ist verloren, bitte versuch es noch einmal.',
+    unexpected: 'Das Speichern hat nicht geklappt. Nichts ist verloren, bitte versuche es noch einmal.',
     tripNotFound: 'Diese Fahrt gibt es nicht mehr.',
     tripFinalised: 'Diese Fahrt ist abgeschlossen und lässt sich nicht mehr ändern.',
     wrongStatus: 'Das geht im aktuellen Status der Fahrt nicht.',
@@ -65,7 +65,7 @@ export const common: typeof english = {
     notes: 'Notizen',
     vehicleId: 'Fahrzeug',
     companyId: 'Firma',
-    odoStart: 'Kilometerstand Start',
+    odoStart: 'Kilometerstand Beginn',
     odoEnd: 'Kilometerstand Ende',
     startAddress: 'Startadresse',
     endAddress: 'Zieladresse',
@@ -79,6 +79,6 @@ export const common: typeof english = {
     required: '{{fieldName}} fehlt.',
     tooLong: '{{fieldName}}: Höchstens {{limit, number}} Zeichen sind möglich.',
     outOfRange: '{{fieldName}}: Gib eine ganze Zahl bis {{limit, number}} ein.',
-    belowOdoStart: 'Der Kilometerstand am Ende darf nicht unter dem am Start liegen.',
+    belowOdoStart: 'Der Kilometerstand am Ende darf nicht unter dem zu Beginn liegen.',
   },
 };

@@ -61,15 +61,16 @@ export const exportsTexts: typeof english = {
   empty: {
     title: 'Nichts zu exportieren',
     trips: 'Keine Fahrt passt zu dieser Auswahl. Wähle einen anderen Zeitraum oder eine andere Firma.',
-    notFinalised: 'Schließe zuerst deine Fahrten ab, oder wähle einen anderen Zeitraum.',
+    notFinalised: 'Schließe zuerst deine Fahrten ab oder wähle einen anderen Zeitraum.',
     business: 'Keine Geschäftsfahrt passt zu dieser Auswahl. Wähle einen anderen Zeitraum oder eine andere Firma.',
   },
   create: 'Erstellen und teilen',
   steps: { creating: 'Datei wird erstellt …', sharing: 'Teilen wird geöffnet …' },
   reviewAdvice: 'Prüfe das Dokument, bevor du es weitergibst. Wegbuch verbindet sich mit keiner Buchhaltung.',
   errors: {
-    creating: 'Die Datei konnte nicht erstellt werden. Prüfe den freien Speicher deines Handys und versuch es erneut.',
-    sharing: 'Das Teilen ließ sich nicht öffnen. Bitte versuch es noch einmal.',
+    creating:
+      'Die Datei konnte nicht erstellt werden. Prüfe den freien Speicher deines Handys und versuche es noch einmal.',
+    sharing: 'Das Teilen ließ sich nicht öffnen. Bitte versuche es noch einmal.',
   },
   files: {
     title: '{{fileCount}} DATEV-Dateien',

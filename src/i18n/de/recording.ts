@@ -76,7 +76,7 @@ export const recording: typeof english = {
     title: 'Aufzeichnung ist aus',
     locationDisabled: 'Schalte den Standort deines Handys ein, damit keine Fahrt fehlt.',
     preciseLocation: 'Erlaube den genauen Standort, damit keine Fahrt fehlt.',
-    backgroundLocation: 'Erlaube den Standort immer, damit keine Fahrt fehlt.',
+    backgroundLocation: 'Erlaube den Standortzugriff „immer“, damit keine Fahrt fehlt.',
     startFailed: 'Dein Handy hat die Ortung nicht gestartet.',
     fix: 'Beheben',
   },

@@ -49,7 +49,7 @@ export const records: typeof english = {
     company: 'Deine Firma',
     chartHint:
       'Für DATEV-Exporte, mit den üblichen Konten {{expenseAccount}} und {{contraAccount}}. Unsicher? Du kannst es später ändern.',
-    finish: 'Einrichtung beenden',
+    finish: 'Fahrtenbuch anlegen',
   },
   vehicles: {
     title: 'Fahrzeuge',
@@ -66,7 +66,7 @@ export const records: typeof english = {
     businessAssetSinceDate: 'Betriebsvermögen seit {{date}}',
     businessAssetHint: 'Nur wenn dein Betrieb die tatsächlichen Kosten dieses Fahrzeugs bucht.',
     businessAssetEffect:
-      'Ab diesem Tag zählen Kilometer und betrieblicher Anteil, aber es gibt keinen Betrag und keine Buchung. Die Pauschale würde die Kosten doppelt absetzen.',
+      'Ab diesem Tag zählen Kilometer und geschäftlicher Anteil, aber es gibt keinen Betrag und keine Buchung. Die Pauschale würde die Kosten doppelt absetzen.',
   },
   companies: {
     title: 'Firmen',
@@ -78,7 +78,7 @@ export const records: typeof english = {
     commuteHint: 'Von zu Hause zu dieser Betriebsstätte, für die Entfernungspauschale.',
     useProposedCommute: '{{distance}} aus deinen Fahrten',
     chart: 'Kontenrahmen',
-    datevDescription: 'Nur für DATEV-Exporte nötig. Deine Steuerberatung kennt diese Nummern.',
+    datevDescription: 'Nur für DATEV-Exporte nötig. Deine Kanzlei kennt diese Nummern.',
     usualAccounts: 'Im {{chart}} sind die Konten {{expenseAccount}} und {{contraAccount}} üblich.',
     useAccounts: 'Übernehmen',
     fiscalYearStart: 'Wirtschaftsjahr beginnt am',

@@ -36,7 +36,7 @@ export const review: typeof english = {
       wayBack: 'Wie auf der Hinfahrt',
     },
     company: 'Firma: {{name}}',
-    showAll: 'Alle Vorschläge übernehmen…',
+    showAll: 'Alle Vorschläge übernehmen …',
     title: 'Vorschläge',
     explanation: 'Sie stammen aus deinen früheren Fahrten. Wähle ab, was nicht passt.',
     acceptAll: 'Alle {{count}} übernehmen',
@@ -58,6 +58,8 @@ export const review: typeof english = {
     missingAddress_other: 'Bei {{count, number}} Fahrten fehlt eine Adresse.',
     overlap_one: '{{count, number}} Fahrt überschneidet sich mit einer anderen.',
     overlap_other: '{{count, number}} Fahrten überschneiden sich mit einer anderen.',
+    odometerDeviation_one: 'Bei {{count, number}} Fahrt weicht der Tacho um mehr als 20\u00a0% von der Strecke ab.',
+    odometerDeviation_other: 'Bei {{count, number}} Fahrten weicht der Tacho um mehr als 20\u00a0% von der Strecke ab.',
     notReviewed_one: '{{count, number}} ausgewählte Fahrt wird übersprungen: Nur geprüfte lassen sich abschließen.',
     notReviewed_other:
       '{{count, number}} ausgewählte Fahrten werden übersprungen: Nur geprüfte lassen sich abschließen.',

@@ -8,7 +8,7 @@ export const tripDetail: typeof english = {
     manual: 'Von Hand',
   },
   form: {
-    purposePlaceholder: 'Zum Beispiel: Kickoff-Workshop',
+    purposePlaceholder: 'z. B. Kickoff-Workshop',
     partnerPlaceholder: 'Wen hast du besucht?',
     notesPlaceholder: 'Umwege, Parkgebühren, Mitfahrende',
     addPartner: '„{{name}}“ anlegen',
@@ -33,6 +33,7 @@ export const tripDetail: typeof english = {
     compare: 'Mit dem Tacho abgleichen',
     gpsComparison: 'Im Fahrtenbuch zählen {{odometerKm}} laut Tacho. Per GPS waren es {{gpsKm}}.',
     manualComparison: 'Im Fahrtenbuch zählen {{odometerKm}} laut Tacho. Eingetragen hast du {{gpsKm}}.',
+    gap: 'Laut Fahrtenbuch beginnt diese Fahrt bei {{expected}}. Suche nach einem Tippfehler oder einer fehlenden Fahrt.',
     deviation: 'Die Strecken weichen um mehr als 20\u00a0% ab',
   },
   appendedNote: {
@@ -82,6 +83,7 @@ export const tripDetail: typeof english = {
     confirm: 'Fahrt abschließen',
     missingAddress: 'Eine Adresse fehlt und lässt sich später nicht nachtragen.',
     overlap: 'Sie überschneidet sich mit einer anderen Fahrt dieses Fahrzeugs.',
+    odometerDeviation: 'Der Tacho weicht um mehr als 20\u00a0% von der Strecke ab.',
   },
   delete: {
     title: 'Fahrt löschen?',
@@ -183,7 +185,7 @@ export const tripDetail: typeof english = {
       odoEnd: 'Kilometerstand Ende',
       startAddress: 'Startadresse',
       endAddress: 'Zieladresse',
-      split: 'Fahrt geteilt',
+      split: 'Fahrt aufgeteilt',
       merge: 'Fahrten verbunden',
     },
   },

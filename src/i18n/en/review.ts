@@ -52,6 +52,8 @@ export const review = {
     missingAddress_other: '{{count, number}} trips have a missing address.',
     overlap_one: '{{count, number}} trip overlaps another trip.',
     overlap_other: '{{count, number}} trips overlap another trip.',
+    odometerDeviation_one: 'On {{count, number}} trip, the odometer is more than 20\u00a0% off the distance.',
+    odometerDeviation_other: 'On {{count, number}} trips, the odometer is more than 20\u00a0% off the distance.',
     notReviewed_one: '{{count, number}} selected trip will be skipped: only reviewed trips can be finalised.',
     notReviewed_other: '{{count, number}} selected trips will be skipped: only reviewed trips can be finalised.',
   },

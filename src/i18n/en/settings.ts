@@ -15,7 +15,7 @@ export const settings = {
   language: { title: 'Language', system: 'System', de: 'Deutsch', en: 'English' },
   sync: {
     synced: 'Up to date',
-    syncing: 'Syncing …',
+    syncing: 'Syncing…',
     offline: 'Offline',
     failed: 'Failed',
     unsent_one: '{{count}} change is waiting',

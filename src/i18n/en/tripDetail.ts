@@ -6,7 +6,7 @@ export const tripDetail = {
     manual: 'By hand',
   },
   form: {
-    purposePlaceholder: 'For example: kickoff workshop',
+    purposePlaceholder: 'e.g. Kickoff workshop',
     partnerPlaceholder: 'Who did you visit?',
     notesPlaceholder: 'Detours, parking fees, passengers',
     addPartner: 'Add “{{name}}”',
@@ -30,6 +30,7 @@ export const tripDetail = {
     compare: 'Compare with the dashboard',
     gpsComparison: 'The logbook counts {{odometerKm}} by odometer. GPS measured {{gpsKm}}.',
     manualComparison: 'The logbook counts {{odometerKm}} by odometer. You entered {{gpsKm}}.',
+    gap: 'According to your logbook, this trip starts at {{expected}}. Check for a typing error or a missing trip.',
     deviation: 'The distances differ by more than 20\u00a0%',
   },
   appendedNote: {
@@ -78,6 +79,7 @@ export const tripDetail = {
     confirm: 'Finalise trip',
     missingAddress: 'An address is missing and cannot be added later.',
     overlap: 'It overlaps another trip of this vehicle.',
+    odometerDeviation: 'The odometer is more than 20\u00a0% off the distance.',
   },
   delete: {
     title: 'Delete this trip?',

@@ -63,7 +63,7 @@ export function GapCard({ vehicleId, gap }: { vehicleId: string; gap: OdometerGa
           onPress={addTrip}
         />
       )}
-      {!hasMissingKm && gap.source.type === 'trip' && (
+      {gap.source.type === 'trip' && (
         <Button
           small
           variant="outline"

@@ -24,7 +24,7 @@ export function FinaliseTripsDialog({ tripIds, onConfirm, onClose }: FinaliseTri
       confirm={{ label: t('review.finalise.confirm', { count: reviewedCount }), onPress: onConfirm }}
       onClose={onClose}
     >
-      {(['missingAddress', 'overlap'] as const).map((warning) => {
+      {(['missingAddress', 'overlap', 'odometerDeviation'] as const).map((warning) => {
         const count = warningCounts[warning];
         return count ? (
           <Notice key={warning} tone="warning" message={t(`review.finalise.${warning}`, { count })} />

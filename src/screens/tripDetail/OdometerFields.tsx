@@ -10,7 +10,7 @@ import { TextField } from '../../components/TextField';
 import { convertKmToTenths, getLegalKmTenths, hasOdometerDeviation, isManualTrip, type Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { proposeOdometer } from '../../logbook/odometer';
+import { findGapBeforeTrip, proposeOdometer } from '../../logbook/odometer';
 import { translateFormError } from './translateFormError';
 import type { TripForm } from './useTripForm';
 
@@ -31,8 +31,10 @@ function removeGroupSeparators(text: string): string {
 export function OdometerFields({ trip, tripForm: { form, errors, selectValues }, readOnly }: OdometerFieldsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatInteger, formatKm } = useFormat();
-  const proposal = useLogbookQuery(proposeOdometer, pick(trip, 'id', 'vehicleId', 'startAt'));
+  const { formatInteger, formatKm, formatWholeKm } = useFormat();
+  const tripKey = pick(trip, 'id', 'vehicleId', 'startAt');
+  const proposal = useLogbookQuery(proposeOdometer, tripKey);
+  const gap = useLogbookQuery(findGapBeforeTrip, tripKey);
   const isComplete = trip.odoStart !== null && trip.odoEnd !== null;
   const error = errors.odoStart ?? errors.odoEnd;
   const comparison = t(
@@ -43,6 +45,10 @@ export function OdometerFields({ trip, tripForm: { form, errors, selectValues },
     },
   );
   const hasDeviation = hasOdometerDeviation(trip);
+  const compareAction = {
+    label: t('tripDetail.odometer.compare'),
+    onPress: () => navigation.navigate('Odometer', { vehicleId: trip.vehicleId }),
+  };
 
   function renderField(name: 'odoStart' | 'odoEnd', proposedKm: number | undefined) {
     const storedKm = trip[name];
@@ -99,14 +105,13 @@ export function OdometerFields({ trip, tripForm: { form, errors, selectValues },
         />
       )}
       {hasDeviation && (
+        <Notice tone="warning" title={t('tripDetail.odometer.deviation')} message={comparison} action={compareAction} />
+      )}
+      {gap && !readOnly && !hasDeviation && (
         <Notice
           tone="warning"
-          title={t('tripDetail.odometer.deviation')}
-          message={comparison}
-          action={{
-            label: t('tripDetail.odometer.compare'),
-            onPress: () => navigation.navigate('Odometer', { vehicleId: trip.vehicleId }),
-          }}
+          message={t('tripDetail.odometer.gap', { expected: formatWholeKm(gap.expectedKm) })}
+          action={compareAction}
         />
       )}
     </View>

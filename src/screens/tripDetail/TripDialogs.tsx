@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
-import { hasOdometerDeviation, type Trip } from '../../domain/trip';
+import type { Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { getEntitlement } from '../../logbook/entitlement';
 import { findFinaliseWarnings } from '../../logbook/finaliseWarnings';
@@ -27,7 +27,6 @@ export function FinaliseDialog({ trip, onConfirm, onClose }: TripDialogProps) {
       {warnings.map((warning) => (
         <Notice key={warning} tone="warning" message={t(`tripDetail.finalise.${warning}`)} />
       ))}
-      {hasOdometerDeviation(trip) && <Notice tone="warning" message={t('tripDetail.odometer.deviation')} />}
     </Dialog>
   );
 }
