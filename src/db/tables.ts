@@ -1,5 +1,5 @@
 import type { ChangeLogEntry } from '../domain/changeLog';
-import { getLocalDate } from '../domain/localTime';
+import { getStartDate } from '../domain/localTime';
 import type { BusinessPartner, Company, OdometerReading, RatePeriod, SavedLocation, Vehicle } from '../domain/records';
 import { createSearchableText, createSearchKey } from '../domain/text';
 import { getLegalKmTenths, type Trip, type TripTombstone } from '../domain/trip';
@@ -103,7 +103,7 @@ export const tripsTable = defineTable<Trip>(
     revision: 'number',
   },
   {
-    local_date: (trip) => getLocalDate(trip.startAt, trip.startUtcOffsetMinutes),
+    local_date: getStartDate,
     legal_km_tenths: getLegalKmTenths,
     search_key: (trip) =>
       createSearchableText([trip.startAddress, trip.endAddress, trip.purpose, trip.finalisedPartnerName].join('\n')),

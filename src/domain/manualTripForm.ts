@@ -1,12 +1,10 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { getLocalDate, getLocalTime } from './localTime';
+import { getDateInZone, getTimeInZone, type TimeZone } from './localTime';
 import { parseNumberInput, type NumberInputRule } from './numberInput';
 import type { LocalDate } from './records';
 import { shortTextSchema, tripFormValuesSchema } from './tripForm';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 const errorSchema = z.enum(['inFuture', 'skippedTime', 'beforeArrival', 'tooShort']);
 export type ManualTripFormError = z.infer<typeof errorSchema>;
@@ -15,9 +13,8 @@ export function isManualTripFormError(message: string): message is ManualTripFor
   return errorSchema.safeParse(message).success;
 }
 
-interface WallClock {
+interface WallClock extends TimeZone {
   getTime(): number;
-  getUtcOffsetMinutes(timestampMs: number): number;
 }
 
 const addressSchema = shortTextSchema.pipe(z.string().min(1, 'required'));
@@ -54,10 +51,10 @@ type Schedule = z.infer<typeof scheduleSchema>;
 export type ManualTripFormValues = z.input<typeof fieldsSchema>;
 
 function convertToTimestamp(clock: WallClock, date: LocalDate, time: string, addedDays = 0): number {
-  const wallClockMs = Date.parse(`${date}T${time}Z`) + addedDays * DAY_MS;
+  const wallClockMs = Date.parse(`${date}T${time}Z`) + addedDays * millisecondsInDay;
   // The offset depends on the result, so the first estimate is corrected once.
-  const estimateMs = wallClockMs - clock.getUtcOffsetMinutes(wallClockMs) * MINUTE_MS;
-  return wallClockMs - clock.getUtcOffsetMinutes(estimateMs) * MINUTE_MS;
+  const estimateMs = wallClockMs - clock.getUtcOffsetMinutes(wallClockMs) * millisecondsInMinute;
+  return wallClockMs - clock.getUtcOffsetMinutes(estimateMs) * millisecondsInMinute;
 }
 
 export function endsOnNextDay({ startTime, endTime }: Schedule): boolean {
@@ -74,8 +71,7 @@ export function calculateManualTripTimes(clock: WallClock, schedule: Schedule) {
 
 function findScheduleError(clock: WallClock, schedule: Schedule): [keyof Schedule, ManualTripFormError] | undefined {
   const { startAt, endAt, returnStartAt, returnEndAt } = calculateManualTripTimes(clock, schedule);
-  const isSkipped = (timestampMs: number, time: string) =>
-    getLocalTime(timestampMs, clock.getUtcOffsetMinutes(timestampMs)) !== time;
+  const isSkipped = (timestampMs: number, time: string) => getTimeInZone(clock, timestampMs) !== time;
   if (isSkipped(startAt, schedule.startTime)) return ['startTime', 'skippedTime'];
   if (isSkipped(endAt, schedule.endTime)) return ['endTime', 'skippedTime'];
   if (startAt > clock.getTime()) return ['startTime', 'inFuture'];
@@ -100,17 +96,15 @@ export function createManualTripSchema(clock: WallClock) {
 
 /** Proposes a trip of 30 minutes that began about two hours ago, and a return trip that has just ended. */
 export function createDefaultSchedule(clock: WallClock): Schedule {
-  const stepMs = 30 * MINUTE_MS;
+  const stepMs = 30 * millisecondsInMinute;
   const startAt = (Math.floor(clock.getTime() / stepMs) - 4) * stepMs;
   const returnStartAt = startAt + 3 * stepMs;
-  const formatDate = (timestampMs: number) => getLocalDate(timestampMs, clock.getUtcOffsetMinutes(timestampMs));
-  const formatTime = (timestampMs: number) => getLocalTime(timestampMs, clock.getUtcOffsetMinutes(timestampMs));
   return {
-    date: formatDate(startAt),
-    startTime: formatTime(startAt),
-    endTime: formatTime(startAt + stepMs),
+    date: getDateInZone(clock, startAt),
+    startTime: getTimeInZone(clock, startAt),
+    endTime: getTimeInZone(clock, startAt + stepMs),
     hasReturnTrip: false,
-    returnDate: formatDate(returnStartAt),
-    returnTime: formatTime(returnStartAt),
+    returnDate: getDateInZone(clock, returnStartAt),
+    returnTime: getTimeInZone(clock, returnStartAt),
   };
 }

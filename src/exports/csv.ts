@@ -1,5 +1,6 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getTripDocumentNumber } from '../domain/documentNumbers';
-import { getLocalTime } from '../domain/localTime';
+import { getEndTime, getStartTime } from '../domain/localTime';
 import { convertKmToTenths } from '../domain/trip';
 import { getTripEndLabel } from '../domain/tripEnds';
 import { getReportChanges } from '../logbook/reportChanges';
@@ -48,9 +49,9 @@ function createColumns({ logbook, options, t, format }: DocumentContext): Column
   return [
     // English regions disagree on the order of day and month, and all of them read ISO dates.
     [headings.date, (trip) => (options.language === 'de' ? format.formatDate(trip.localDate) : trip.localDate)],
-    [headings.startTime, (trip) => getLocalTime(trip.startAt, trip.startUtcOffsetMinutes)],
-    [headings.endTime, (trip) => getLocalTime(trip.endAt, trip.endUtcOffsetMinutes)],
-    [headings.duration, (trip) => formatNumber(Math.round((trip.endAt - trip.startAt) / 60_000))],
+    [headings.startTime, (trip) => getStartTime(trip)],
+    [headings.endTime, (trip) => getEndTime(trip)],
+    [headings.duration, (trip) => formatNumber(Math.round((trip.endAt - trip.startAt) / millisecondsInMinute))],
     [headings.start, (trip) => formatTextField(getTripEndLabel(trip, 'start', []))],
     [headings.destination, (trip) => formatTextField(getTripEndLabel(trip, 'end', []))],
     [headings.category, (trip) => formatTextField(categories[trip.category])],

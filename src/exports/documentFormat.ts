@@ -1,4 +1,4 @@
-import { getLocalDate, getLocalTime } from '../domain/localTime';
+import { getDateInZone, getTimeInZone } from '../domain/localTime';
 import type { DateRange } from '../domain/periods';
 import type { LocalDate } from '../domain/records';
 import type { Language } from '../i18n/createI18n';
@@ -29,15 +29,14 @@ export function createDocumentFormat(language: Language, clock: Clock) {
   }
 
   function formatDateOfTime(timestampMs: number): string {
-    return formatDate(getLocalDate(timestampMs, clock.getUtcOffsetMinutes(timestampMs)));
+    return formatDate(getDateInZone(clock, timestampMs));
   }
 
   return {
     formatNumber,
     formatDate,
     formatDateOfTime,
-    formatDateTime: (timestampMs: number) =>
-      `${formatDateOfTime(timestampMs)} ${getLocalTime(timestampMs, clock.getUtcOffsetMinutes(timestampMs))}`,
+    formatDateTime: (timestampMs: number) => `${formatDateOfTime(timestampMs)} ${getTimeInZone(clock, timestampMs)}`,
     formatRange: ({ from, to }: DateRange) => `${formatDate(from)} – ${formatDate(to)}`,
     formatKm: (kmTenths: number) => formatNumber(kmTenths, 1),
     formatShare: (permille: number) => `${formatNumber(permille, 1)}\u00A0%`,

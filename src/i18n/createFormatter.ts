@@ -1,4 +1,5 @@
 import type { Locale } from 'date-fns';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { de } from 'date-fns/locale/de';
@@ -67,7 +68,7 @@ function buildFormatter(language: Language) {
     formatPercent: (ratio: number) => percentFormat.format(ratio),
     /** `33 min`, `2 h` or `1 h 5 min` */
     formatDuration(durationMs: number): string {
-      const totalMinutes = Math.round(durationMs / 60_000);
+      const totalMinutes = Math.round(durationMs / millisecondsInMinute);
       const hoursText = appendUnit(Math.floor(totalMinutes / 60), texts.units.hours);
       const minutesText = appendUnit(totalMinutes % 60, texts.units.minutes);
       if (totalMinutes < 60) return minutesText;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { LOGBOOK_MIGRATIONS } from '../db/logbookMigrations';
 import { migrateDatabase } from '../db/migrate';
 import { runInTransaction } from '../db/transaction';
-import { getLocalDate } from '../domain/localTime';
+import { getDateInZone } from '../domain/localTime';
 import type { LocalDate } from '../domain/records';
 import type { Clock } from '../services/clock';
 import type { Database } from '../services/database';
@@ -47,6 +47,5 @@ export function getNextUpdatedAt(logbook: Logbook, previousUpdatedAt = 0): numbe
 }
 
 export function getToday({ clock }: Logbook): LocalDate {
-  const now = clock.getTime();
-  return getLocalDate(now, clock.getUtcOffsetMinutes(now));
+  return getDateInZone(clock, clock.getTime());
 }

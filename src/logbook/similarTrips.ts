@@ -3,7 +3,7 @@ import pick from 'lodash/pick';
 import { defineTable, selectRecords } from '../db/table';
 import { tripsTable } from '../db/tables';
 import { getDistanceMeters, type Position } from '../domain/geo';
-import { getLocalDate } from '../domain/localTime';
+import { getLocalDate, getStartDate } from '../domain/localTime';
 import { findSavedLocation } from '../domain/savedLocation';
 import type { Trip } from '../domain/trip';
 import { getTripPosition } from '../domain/tripEnds';
@@ -71,7 +71,7 @@ export function findOutboundTrip(logbook: Logbook, trip: ComparedTrip): Compared
     logbook.database,
     comparedTripsTable,
     'INDEXED BY trips_by_date WHERE local_date = ? AND vehicle_id = ? AND start_at < ? ORDER BY start_at DESC LIMIT 1',
-    [getLocalDate(trip.startAt, trip.startUtcOffsetMinutes), trip.vehicleId, trip.startAt],
+    [getStartDate(trip), trip.vehicleId, trip.startAt],
   );
   const isReverse =
     previousTrip !== undefined &&

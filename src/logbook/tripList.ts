@@ -1,4 +1,4 @@
-import { getLocalDate } from '../domain/localTime';
+import { getStartDate } from '../domain/localTime';
 import type { LocalDate } from '../domain/records';
 import { getPartnerName } from './draftCommands';
 import type { Logbook } from './logbook';
@@ -74,7 +74,7 @@ export function findTripListEntry(logbook: Logbook, tripId: string): TripListEnt
   const suggestion = findSuggestion(logbook, trip);
   return {
     trip,
-    date: getLocalDate(trip.startAt, trip.startUtcOffsetMinutes),
+    date: getStartDate(trip),
     partnerName: trip.partnerId === null ? '' : getPartnerName(logbook, trip),
     suggestion,
     isManual: isEnteredByHand(logbook, trip),

@@ -1,5 +1,6 @@
 import { encode } from 'windows-1252';
 import { getTripDocumentNumber } from '../../domain/documentNumbers';
+import { formatWallClock } from '../../domain/localTime';
 import { isDateInRange, type DateRange } from '../../domain/periods';
 import type { Company, LocalDate } from '../../domain/records';
 import type { DetailedReportTrip } from '../../logbook/reportTrips';
@@ -30,7 +31,7 @@ function formatCompactDate(date: LocalDate): string {
 /** Returns the local time as `YYYYMMDDHHMMSSFFF`. */
 function formatCreationTime(clock: Clock): string {
   const now = clock.getTime();
-  return new Date(now + clock.getUtcOffsetMinutes(now) * 60_000).toISOString().replace(/\D/g, '');
+  return formatWallClock(now, clock.getUtcOffsetMinutes(now)).replace(/\D/g, '');
 }
 
 function formatBatchName({ from, to }: DateRange): string {

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import type { ChangeLogField } from '../../domain/changeLog';
 import { getTripDocumentNumber } from '../../domain/documentNumbers';
-import { getLocalDate, getLocalTime } from '../../domain/localTime';
+import { getEndDate, getEndTime, getStartTime } from '../../domain/localTime';
 import type { OdometerGap } from '../../domain/odometer';
 import type { Vehicle } from '../../domain/records';
 import { sumTrips } from '../../domain/totals';
@@ -66,9 +66,9 @@ export function createLogbookRows({ logbook, options, t, format, company, select
   }
 
   function formatTimes(trip: DetailedReportTrip): Paragraph[] {
-    const startTime = getLocalTime(trip.startAt, trip.startUtcOffsetMinutes);
-    const endTime = getLocalTime(trip.endAt, trip.endUtcOffsetMinutes);
-    const endDate = getLocalDate(trip.endAt, trip.endUtcOffsetMinutes);
+    const startTime = getStartTime(trip);
+    const endTime = getEndTime(trip);
+    const endDate = getEndDate(trip);
     const end = endDate === trip.localDate ? endTime : `\n${format.formatDate(endDate)}\n${endTime}`;
     return [format.formatDate(trip.localDate), [`${startTime}–${end}`, 'muted']];
   }

@@ -1,6 +1,7 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { getLocalDate } from '../../domain/localTime';
+import { getDateInZone } from '../../domain/localTime';
 import type { OdometerGap, TripOdometer } from '../../domain/odometer';
 import { isDateInRange } from '../../domain/periods';
 import type { Vehicle } from '../../domain/records';
@@ -38,20 +39,19 @@ export interface VehicleRecord {
 }
 
 /** A local day begins at most this long before or after the UTC day of the same date. */
-const MAX_UTC_OFFSET_MS = 14 * 3_600_000;
-const DAY_MS = 24 * 3_600_000;
+const MAX_UTC_OFFSET_MS = 14 * millisecondsInHour;
 
 function createVehicleRecord(context: DocumentContext, vehicle: Vehicle, trips: DetailedReportTrip[]): VehicleRecord {
   const { logbook, options, selector } = context;
   const odometer = getVehicleOdometer(logbook, vehicle.id, {
     fromTime: Date.parse(options.range.from) - MAX_UTC_OFFSET_MS,
-    toTime: Date.parse(options.range.to) + DAY_MS + MAX_UTC_OFFSET_MS,
+    toTime: Date.parse(options.range.to) + millisecondsInDay + MAX_UTC_OFFSET_MS,
   });
   const tripIds = new Set(trips.map(({ id }) => id));
   const gaps = odometer.gaps.filter(({ source, toTime }) =>
     source.type === 'trip'
       ? tripIds.has(source.id)
-      : isDateInRange(getLocalDate(toTime, logbook.clock.getUtcOffsetMinutes(toTime)), options.range),
+      : isDateInRange(getDateInZone(logbook.clock, toTime), options.range),
   );
 
   function getTripOdometer(trip: DetailedReportTrip | undefined): TripOdometer {

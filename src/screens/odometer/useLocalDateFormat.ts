@@ -1,4 +1,4 @@
-import { getLocalDate } from '../../domain/localTime';
+import { getDateInZone } from '../../domain/localTime';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useRuntime';
 
@@ -6,5 +6,5 @@ import { useServices } from '../../hooks/useRuntime';
 export function useLocalDateFormat(): (timestampMs: number) => string {
   const { clock } = useServices();
   const { formatDate } = useFormat();
-  return (timestampMs) => formatDate(getLocalDate(timestampMs, clock.getUtcOffsetMinutes(timestampMs)));
+  return (timestampMs) => formatDate(getDateInZone(clock, timestampMs));
 }

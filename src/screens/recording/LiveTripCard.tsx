@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
-import { getLocalTime } from '../../domain/localTime';
+import { getTimeInZone } from '../../domain/localTime';
 import { convertKmToTenths } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordingStatus } from '../../hooks/useRecordingStatus';
@@ -45,7 +45,7 @@ export function LiveTripCard({ className = '' }: { className?: string }) {
   if (!liveTrip) return null;
 
   const { startAt, distanceMeters, isManual, hasPosition } = liveTrip;
-  const time = getLocalTime(startAt, clock.getUtcOffsetMinutes(startAt));
+  const time = getTimeInZone(clock, startAt);
   return (
     <HeroCard accessible className={`gap-1 ${className}`}>
       <View className="flex-row items-center gap-2">

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackScreen } from '../../components/StackScreen';
 import { SwitchRow } from '../../components/SwitchRow';
-import { getLocalDate, getLocalTime } from '../../domain/localTime';
+import { getDateInZone, getTimeInZone } from '../../domain/localTime';
 import { listApplicablePermissions } from '../../domain/permissions';
 import { convertKmToTenths } from '../../domain/trip';
 import { useErrorToast } from '../../hooks/useErrorToast';
@@ -40,9 +40,8 @@ function LastFixRow() {
   const lastFixAt = useRecordingStatus((status) => status.lastFixAt);
 
   function formatFixTime(timestampMs: number): string {
-    const utcOffsetMinutes = logbook.clock.getUtcOffsetMinutes(timestampMs);
-    const day = formatDayHeading(getLocalDate(timestampMs, utcOffsetMinutes), getToday(logbook));
-    return `${day}, ${getLocalTime(timestampMs, utcOffsetMinutes)}`;
+    const day = formatDayHeading(getDateInZone(logbook.clock, timestampMs), getToday(logbook));
+    return `${day}, ${getTimeInZone(logbook.clock, timestampMs)}`;
   }
 
   const subtitle = lastFixAt === null ? t('recording.settings.noFix') : formatFixTime(lastFixAt);

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getLocalDate, getLocalTime } from '../../domain/localTime';
+import { getEndTime, getStartDate, getStartTime } from '../../domain/localTime';
 import { getLegalKmTenths } from '../../domain/trip';
 import { getTripEndLabel } from '../../domain/tripEnds';
 import { useFormat } from '../../hooks/useFormat';
@@ -27,9 +27,9 @@ export function useTripTexts(): (trip: TripSummary) => TripTexts {
   return (trip) => ({
     start: getTripEndLabel(trip, 'start', locations) || t('trips.row.noAddress'),
     end: getTripEndLabel(trip, 'end', locations) || t('trips.row.noAddress'),
-    day: format.formatShortDay(getLocalDate(trip.startAt, trip.startUtcOffsetMinutes)),
-    startTime: getLocalTime(trip.startAt, trip.startUtcOffsetMinutes),
-    endTime: getLocalTime(trip.endAt, trip.endUtcOffsetMinutes),
+    day: format.formatShortDay(getStartDate(trip)),
+    startTime: getStartTime(trip),
+    endTime: getEndTime(trip),
     duration: format.formatDuration(trip.endAt - trip.startAt),
     kmValue: format.formatKmValue(getLegalKmTenths(trip)),
   });

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
-import { getLocalDate } from '../../domain/localTime';
+import { getStartDate } from '../../domain/localTime';
 import { getLegalKmTenths } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
@@ -41,7 +41,7 @@ function MergeOptionCard({ option, onMerge }: { option: MergeOption; onMerge(): 
   const { t } = useTranslation();
   const { formatShortDay, formatDuration, formatKm } = useFormat();
   const { direction, adjacentTrip, mergedTrip, blocker } = option;
-  const day = formatShortDay(getLocalDate(adjacentTrip.startAt, adjacentTrip.startUtcOffsetMinutes));
+  const day = formatShortDay(getStartDate(adjacentTrip));
   return (
     <TripPreviewCard title={t(`tripDetail.merge.${direction}`, { day })} trip={adjacentTrip}>
       <TripTimeline trip={adjacentTrip} />

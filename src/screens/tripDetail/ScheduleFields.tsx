@@ -6,14 +6,13 @@ import { ListGroup } from '../../components/ListGroup';
 import { SwitchRow } from '../../components/SwitchRow';
 import { TimeField } from '../../components/TimeField';
 import { endsOnNextDay, isManualTripFormError } from '../../domain/manualTripForm';
-import { useLogbook } from '../../hooks/useRuntime';
-import { getToday } from '../../logbook/logbook';
+import { useToday } from '../../hooks/useToday';
 import type { ManualTripForm } from './useManualTripForm';
 
 /** The date and times of a manual trip and of its return trip. */
 export function ScheduleFields({ form }: Pick<ManualTripForm, 'form'>) {
   const { t } = useTranslation();
-  const today = getToday(useLogbook());
+  const today = useToday();
   const values = useStore(form.store, (state) => state.values);
 
   function renderTimeField(name: 'startTime' | 'endTime' | 'returnTime', hint?: string) {

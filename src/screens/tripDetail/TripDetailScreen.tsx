@@ -5,14 +5,13 @@ import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { StackScreen } from '../../components/StackScreen';
-import { getLocalDate } from '../../domain/localTime';
+import { getStartDate } from '../../domain/localTime';
 import type { Trip } from '../../domain/trip';
 import { tripFormValuesSchema } from '../../domain/tripForm';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { useLogbook } from '../../hooks/useRuntime';
-import { getToday } from '../../logbook/logbook';
+import { useToday } from '../../hooks/useToday';
 import { findTrip } from '../../logbook/tripStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AddressSheet } from './AddressSheet';
@@ -45,7 +44,7 @@ export function TripDetailScreen({ route }: StackScreenProps<'TripDetail'>) {
 function TripDetail({ trip, isDeleted }: { trip: Trip; isDeleted: boolean }) {
   const { t } = useTranslation();
   const { formatShortDay, formatDate } = useFormat();
-  const today = getToday(useLogbook());
+  const today = useToday();
   const tripForm = useTripForm(trip);
   const { scrollRef, contentRef, registerFields, revealErrors } = useErrorScroll(FIELD_ORDER);
   const actions = useTripActions(trip, tripForm, revealErrors);
@@ -56,7 +55,7 @@ function TripDetail({ trip, isDeleted }: { trip: Trip; isDeleted: boolean }) {
   const { overlay, setOverlay } = actions;
   const closeOverlay = () => setOverlay(null);
   const errors = { ...actions.reviewErrors, ...tripForm.errors };
-  const date = getLocalDate(trip.startAt, trip.startUtcOffsetMinutes);
+  const date = getStartDate(trip);
   const isEditable = trip.status === 'draft' || trip.status === 'reviewed';
 
   return (

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
-import { getLocalTime } from '../../domain/localTime';
+import { getEndTime, getStartTime } from '../../domain/localTime';
 import { isManualTrip, type Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useWorkspace } from '../../hooks/useRuntime';
@@ -37,8 +37,8 @@ export function TripNotices({ trip }: { trip: Trip }) {
         <Notice
           tone="warning"
           message={t('tripDetail.notices.overlap', {
-            startTime: getLocalTime(overlappingTrip.startAt, overlappingTrip.startUtcOffsetMinutes),
-            endTime: getLocalTime(overlappingTrip.endAt, overlappingTrip.endUtcOffsetMinutes),
+            startTime: getStartTime(overlappingTrip),
+            endTime: getEndTime(overlappingTrip),
           })}
           action={{
             label: t('tripDetail.notices.showOverlap'),

@@ -7,7 +7,7 @@ import { Metric } from '../../components/Metric';
 import { RoutePreview } from '../../components/RoutePreview';
 import { StatusBadge } from '../../components/StatusBadge';
 import { Touchable } from '../../components/Touchable';
-import { getLocalTime } from '../../domain/localTime';
+import { getEndTime, getStartTime } from '../../domain/localTime';
 import { getLegalKmTenths, isManualTrip, type Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { TripTimeline } from './TripTimeline';
@@ -29,8 +29,8 @@ export function TripSummaryCard({ trip, hasAddressError, onPressAddresses }: Tri
   const addressesLabel = t('tripDetail.addresses.accessibilityLabel', {
     start: trip.startAddress || t('tripDetail.addresses.missing'),
     end: trip.endAddress || t('tripDetail.addresses.missing'),
-    startTime: getLocalTime(trip.startAt, trip.startUtcOffsetMinutes),
-    endTime: getLocalTime(trip.endAt, trip.endUtcOffsetMinutes),
+    startTime: getStartTime(trip),
+    endTime: getEndTime(trip),
   });
 
   return (

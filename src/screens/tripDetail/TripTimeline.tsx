@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { RouteTimeline } from '../../components/RouteTimeline';
-import { getLocalDate, getLocalTime } from '../../domain/localTime';
+import { getEndDate, getEndTime, getStartDate, getStartTime } from '../../domain/localTime';
 import type { Trip } from '../../domain/trip';
 import { getTripEndLabel } from '../../domain/tripEnds';
 import { useFormat } from '../../hooks/useFormat';
@@ -16,14 +16,14 @@ interface TripTimelineProps {
 export function TripTimeline({ trip, start, end }: TripTimelineProps) {
   const { t } = useTranslation();
   const { formatWithPattern } = useFormat();
-  const endDate = getLocalDate(trip.endAt, trip.endUtcOffsetMinutes);
-  const endTime = getLocalTime(trip.endAt, trip.endUtcOffsetMinutes);
-  const endsOnStartDate = endDate === getLocalDate(trip.startAt, trip.startUtcOffsetMinutes);
+  const endDate = getEndDate(trip);
+  const endTime = getEndTime(trip);
+  const endsOnStartDate = endDate === getStartDate(trip);
   return (
     <RouteTimeline
       start={start ?? (getTripEndLabel(trip, 'start', []) || t('tripDetail.addresses.missing'))}
       end={end ?? (getTripEndLabel(trip, 'end', []) || t('tripDetail.addresses.missing'))}
-      startTime={getLocalTime(trip.startAt, trip.startUtcOffsetMinutes)}
+      startTime={getStartTime(trip)}
       endTime={endsOnStartDate ? endTime : `${formatWithPattern(endDate, 'EEE')} ${endTime}`}
       numberOfLines={3}
     />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { FREE_TRIP_LIMIT, type Entitlement } from '../../../domain/entitlement';
-import { getLocalDate } from '../../../domain/localTime';
+import { getDateInZone } from '../../../domain/localTime';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useRuntime';
 
@@ -13,7 +13,7 @@ export function PlanAllowance({ entitlement }: { entitlement: Entitlement }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { clock } = useServices();
-  const date = premiumUntil && formatDate(getLocalDate(premiumUntil, clock.getUtcOffsetMinutes(premiumUntil)));
+  const date = premiumUntil && formatDate(getDateInZone(clock, premiumUntil));
   const freeTripsText = t('subscription.freeTripsLeft', { left: freeTripsLeft, limit: FREE_TRIP_LIMIT });
 
   if (isPremium) {
