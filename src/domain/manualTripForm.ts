@@ -2,9 +2,9 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { LIMITS } from './limits';
 import { getDateInZone, getTimeInZone, type TimeZone } from './localTime';
-import { parseNumberInput, type NumberInputRule } from './numberInput';
+import { createNumberSchema, type NumberInputRule } from './numberInput';
 import type { LocalDate } from './records';
-import { shortTextSchema, tripFormValuesSchema } from './tripForm';
+import { requiredTextSchema, shortTextSchema, tripFormValuesSchema } from './tripForm';
 
 const errorSchema = z.enum(['inFuture', 'skippedTime', 'beforeArrival', 'tooShort']);
 export type ManualTripFormError = z.infer<typeof errorSchema>;
@@ -17,16 +17,9 @@ interface WallClock extends TimeZone {
   getTime(): number;
 }
 
-const addressSchema = shortTextSchema.pipe(z.string().min(1, 'required'));
-
 export const TRIP_KM_RULE: NumberInputRule = { maxDecimals: 1, maxValue: LIMITS.tripKm };
 
-const kmSchema = z.string().transform((text, context) => {
-  const result = parseNumberInput(text, TRIP_KM_RULE);
-  if (result.error === undefined && result.value) return result.value;
-  context.addIssue(result.error ?? (result.value === null ? 'required' : 'tooShort'));
-  return z.NEVER;
-});
+const kmSchema = createNumberSchema(TRIP_KM_RULE).pipe(z.number('required').positive('tooShort'));
 
 /** Times are `HH:mm` on the device's wall clock. */
 const scheduleSchema = z.object({
@@ -40,8 +33,8 @@ const scheduleSchema = z.object({
 
 const fieldsSchema = scheduleSchema.extend({
   ...tripFormValuesSchema.pick({ category: true, vehicleId: true, companyId: true }).shape,
-  startAddress: addressSchema,
-  endAddress: addressSchema,
+  startAddress: requiredTextSchema,
+  endAddress: requiredTextSchema,
   km: kmSchema,
   purpose: shortTextSchema,
   partnerName: shortTextSchema,

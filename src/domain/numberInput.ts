@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export type NumberInputError = 'notANumber' | 'negative' | 'ambiguous' | 'tooManyDecimals' | 'tooLarge';
 
 /** `value` is null for empty input. */
@@ -31,4 +33,14 @@ export function parseNumberInput(input: string, rule: NumberInputRule): NumberIn
 
   const value = Number(`0${integerDigits}.${decimalDigits}`);
   return value > rule.maxValue ? { error: 'tooLarge' } : { value };
+}
+
+/** Parses a form field with `parseNumberInput`. The message of its issue is `getMessage(error)`, by default the code. */
+export function createNumberSchema(rule: NumberInputRule, getMessage = (error: NumberInputError): string => error) {
+  return z.string().transform((text, context) => {
+    const result = parseNumberInput(text, rule);
+    if (result.error === undefined) return result.value;
+    context.addIssue(getMessage(result.error));
+    return z.NEVER;
+  });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
-import { parseNumberInput, type NumberInputError, type NumberInputRule } from './numberInput';
+import { createNumberSchema, type NumberInputError, type NumberInputRule } from './numberInput';
 import { normaliseText } from './text';
 import { findReviewViolations, type Trip, type TripViolation } from './trip';
 
@@ -33,16 +33,12 @@ function createTextSchema(maxLength: number) {
 }
 
 export const shortTextSchema = createTextSchema(LIMITS.shortTextLength);
+export const requiredTextSchema = shortTextSchema.pipe(z.string().min(1, 'required'));
 const notesSchema = createTextSchema(LIMITS.notesLength);
 
 export const ODOMETER_RULE: NumberInputRule = { maxDecimals: 0, maxValue: LIMITS.odometerKm };
 
-const odometerSchema = z.string().transform((text, context) => {
-  const result = parseNumberInput(text, ODOMETER_RULE);
-  if (result.error === undefined) return result.value;
-  context.addIssue(result.error);
-  return z.NEVER;
-});
+const odometerSchema = createNumberSchema(ODOMETER_RULE);
 
 /** Converts typed values into trip values. The message of each issue is a `TripFormError`. */
 export const tripFormSchema = tripFormValuesSchema.extend({

@@ -2,15 +2,15 @@ import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { findDatevViolations } from '../domain/datevAccounts';
 import { LIMITS } from '../domain/limits';
-import { parseNumberInput, type NumberInputRule } from '../domain/numberInput';
+import { createNumberSchema, type NumberInputRule } from '../domain/numberInput';
 import { createSearchKey, normaliseText } from '../domain/text';
+import { ODOMETER_RULE } from '../domain/tripForm';
 import { translateNumberInputError } from '../i18n/inputErrors';
 import type { Logbook } from './logbook';
 import { findPartnerByName } from './partners';
 
 // Each schema turns the text of a form into the fields of a record. Its messages are shown beside the fields.
 
-export const ODOMETER_RULE: NumberInputRule = { maxDecimals: 0, maxValue: LIMITS.odometerKm };
 const COMMUTE_DISTANCE_RULE: NumberInputRule = { maxDecimals: 1, maxValue: LIMITS.commuteDistanceKm };
 
 function createTextSchema(t: TFunction, limit: number = LIMITS.shortTextLength) {
@@ -22,13 +22,8 @@ function createNameSchema(t: TFunction) {
 }
 
 /** Yields null for empty text. */
-function createNumberSchema(t: TFunction, rule: NumberInputRule) {
-  return z.string().transform((text, context) => {
-    const result = parseNumberInput(text, rule);
-    if (result.error === undefined) return result.value;
-    context.addIssue(translateNumberInputError(t, result.error, rule));
-    return z.NEVER;
-  });
+function createTranslatedNumberSchema(t: TFunction, rule: NumberInputRule) {
+  return createNumberSchema(rule, (error) => translateNumberInputError(t, error, rule));
 }
 
 export function createVehicleSchema(t: TFunction) {
@@ -38,7 +33,7 @@ export function createVehicleSchema(t: TFunction) {
       .string()
       .overwrite((text) => text.toUpperCase().replace(/\s+/g, ' '))
       .pipe(createNameSchema(t)),
-    odometerKm: createNumberSchema(t, ODOMETER_RULE).pipe(z.number(t('common.input.required'))),
+    odometerKm: createTranslatedNumberSchema(t, ODOMETER_RULE).pipe(z.number(t('common.input.required'))),
     businessAssetSince: z.string().nullable(),
   });
 }
@@ -51,7 +46,7 @@ export function createCompanySchema(t: TFunction) {
     .object({
       name: createNameSchema(t),
       postalAddress: createTextSchema(t, LIMITS.postalAddressLength),
-      commuteDistanceKm: createNumberSchema(t, COMMUTE_DISTANCE_RULE),
+      commuteDistanceKm: createTranslatedNumberSchema(t, COMMUTE_DISTANCE_RULE),
       chart: chartSchema,
       expenseAccount: digitsSchema,
       contraAccount: digitsSchema,

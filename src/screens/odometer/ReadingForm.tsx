@@ -5,8 +5,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DiscardChangesDialog } from '../../components/DiscardChangesDialog';
 import { TextField } from '../../components/TextField';
-import { LIMITS } from '../../domain/limits';
 import { parseNumberInput } from '../../domain/numberInput';
+import { ODOMETER_RULE } from '../../domain/tripForm';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -14,8 +14,6 @@ import { useLogbook } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { translateNumberInputError } from '../../i18n/inputErrors';
 import { addOdometerReading } from '../../logbook/odometer';
-
-const READING_RULE = { maxDecimals: 0, maxValue: LIMITS.odometerKm } as const;
 
 export function ReadingForm({ vehicleId, calculatedKm }: { vehicleId: string; calculatedKm: number }) {
   const { t } = useTranslation();
@@ -26,12 +24,12 @@ export function ReadingForm({ vehicleId, calculatedKm }: { vehicleId: string; ca
   const [text, setText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const leaveGuard = useLeaveGuard(text.trim() !== '');
-  const input = parseNumberInput(text, READING_RULE);
+  const input = parseNumberInput(text, ODOMETER_RULE);
   const readingKm = input.error ? null : input.value;
 
   function getErrorText(): string | undefined {
     if (!wasSubmitted || readingKm !== null) return undefined;
-    return input.error ? translateNumberInputError(t, input.error, READING_RULE) : t('common.input.required');
+    return input.error ? translateNumberInputError(t, input.error, ODOMETER_RULE) : t('common.input.required');
   }
 
   function getHintText(): string {

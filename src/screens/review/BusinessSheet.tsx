@@ -9,7 +9,7 @@ import { FormTextField } from '../../components/FormTextField';
 import { Sheet } from '../../components/Sheet';
 import { LIMITS } from '../../domain/limits';
 import type { BusinessPartner } from '../../domain/records';
-import { shortTextSchema } from '../../domain/tripForm';
+import { requiredTextSchema } from '../../domain/tripForm';
 import { useLogbook } from '../../hooks/useRuntime';
 import { translateTripViolation } from '../../i18n/inputErrors';
 import type { Logbook } from '../../logbook/logbook';
@@ -18,7 +18,6 @@ import { findTripListEntry } from '../../logbook/tripList';
 import { PartnerField } from '../tripDetail/PartnerField';
 import { TripCaption } from './TripCaption';
 
-const requiredTextSchema = shortTextSchema.refine((text) => text !== '', 'required');
 const businessSchema = z.object({ purpose: requiredTextSchema, partnerName: requiredTextSchema });
 
 interface BusinessSheetProps {

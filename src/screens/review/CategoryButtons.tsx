@@ -5,10 +5,9 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { CATEGORY_ICONS } from '../../constants/icons';
 import { NARROW_WINDOW_WIDTH } from '../../constants/theme';
+import { CLASSIFIED_CATEGORIES } from '../../domain/totals';
 import { useTheme } from '../../hooks/useTheme';
 import type { CategoryChoice } from '../../logbook/reviewCommands';
-
-export const REVIEW_CATEGORIES = ['business', 'commute', 'private'] as const;
 
 interface CategoryButtonsProps {
   onChoose(category: CategoryChoice['category']): void;
@@ -26,7 +25,7 @@ export function CategoryButtons({ onChoose, large, disabled }: CategoryButtonsPr
 
   return (
     <View className={`flex-row flex-wrap gap-2 ${disabled ? 'opacity-40' : ''}`}>
-      {REVIEW_CATEGORIES.map((category) => (
+      {CLASSIFIED_CATEGORIES.map((category) => (
         <Touchable
           key={category}
           label={t(`review.markAs.${category}`)}

@@ -2,13 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { FieldFrame } from '../../components/FieldFrame';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { CATEGORY_ICONS } from '../../constants/icons';
+import { CLASSIFIED_CATEGORIES, type ClassifiedCategory } from '../../domain/totals';
 import type { TripCategory } from '../../domain/trip';
-
-const CATEGORIES = ['business', 'commute', 'private'] as const;
 
 interface CategoryControlProps {
   value: TripCategory;
-  onChange(category: (typeof CATEGORIES)[number]): void;
+  onChange(category: ClassifiedCategory): void;
   error?: string;
   readOnly?: boolean;
 }
@@ -20,7 +19,7 @@ export function CategoryControl({ value, onChange, error, readOnly }: CategoryCo
     <FieldFrame label={label} hideLabel error={error}>
       <SegmentedControl
         label={label}
-        options={CATEGORIES.map((category) => ({
+        options={CLASSIFIED_CATEGORIES.map((category) => ({
           value: category,
           label: t(`common.category.${category}`),
           icon: CATEGORY_ICONS[category],
