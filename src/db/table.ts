@@ -66,6 +66,15 @@ export function selectRecords<Entity>(
   return database.queryRows<Record<string, SqlValue>>(`${table.selectSql} ${clauses}`, parameters).map(table.decodeRow);
 }
 
+/**
+ * Runs `sql`, which selects one JSON array as the column `json`, and parses it. One value crosses from SQLite to
+ * JavaScript several times faster than thousands of rows.
+ */
+export function selectJsonArray<Item>(database: Database, sql: string, parameters: SqlValue[]): Item[] {
+  const [row] = database.queryRows<{ json: string }>(sql, parameters);
+  return JSON.parse(row?.json ?? '[]');
+}
+
 export function findRecord<Entity>(database: Database, table: Table<Entity>, id: string): Entity | undefined {
   return selectRecords(database, table, 'WHERE id = ?', [id])[0];
 }

@@ -1,5 +1,8 @@
 import type { i18n } from 'i18next';
 import type { ChangeLogEntry } from '../domain/changeLog';
+import { convertKmToTenths } from '../domain/trip';
+import { createFormatter } from './createFormatter';
+import { resolveLanguage } from './createI18n';
 import { common } from './en/common';
 
 /** An entry in the user's words. `oldValue` is null if the entry replaces nothing, as with an appended note. */
@@ -19,6 +22,7 @@ function isKeyOf<Texts extends object>(texts: Texts, key: PropertyKey): key is k
 
 function formatValue({ t, language }: Translator, field: ChangeLogEntry['field'], value: string): string {
   if (value === '') return t('tripDetail.changeLog.emptyValue');
+  const { formatKm, formatWholeKm } = createFormatter(resolveLanguage(language));
   switch (field) {
     case 'status':
       return isKeyOf(common.status, value) ? t(`common.status.${value}`) : value;
@@ -27,12 +31,12 @@ function formatValue({ t, language }: Translator, field: ChangeLogEntry['field']
     case 'odoStart':
     case 'odoEnd':
       // An entry that was not applied may hold the text as it was typed.
-      return /^\d+$/.test(value) ? `${Number(value).toLocaleString(language)}\u00A0km` : value;
+      return /^\d+$/.test(value) ? formatWholeKm(Number(value)) : value;
     case 'split':
     case 'merge':
       return value
         .split(' + ')
-        .map((km) => `${Number(km).toLocaleString(language, { minimumFractionDigits: 1 })}\u00A0km`)
+        .map((km) => formatKm(convertKmToTenths(Number(km))))
         .join(' + ');
     default:
       return value;

@@ -6,7 +6,7 @@ import type { Logbook } from './logbook';
 import { enqueueChange } from './outbox';
 import { findPlainRecord } from './records';
 
-type FieldChange = Pick<ChangeLogEntry, 'field' | 'oldValue' | 'newValue'>;
+export type FieldChange = Pick<ChangeLogEntry, 'field' | 'oldValue' | 'newValue'>;
 
 /** Runs inside the caller's `commitChange`. */
 export function appendChangeLogEntry(

@@ -1,3 +1,4 @@
+import { selectJsonArray } from '../db/table';
 import type { DateRange } from '../domain/periods';
 import { commitChange, type Logbook } from './logbook';
 
@@ -5,12 +6,13 @@ import { commitChange, type Logbook } from './logbook';
 
 /** Returns the IDs of the trips in `range` that were in a shared DATEV file. */
 export function getDatevExportedTripIds(logbook: Logbook, range: DateRange): Set<string> {
-  const [row] = logbook.database.queryRows<{ tripIds: string }>(
-    `SELECT json_group_array(id) AS tripIds FROM trips CROSS JOIN datev_exported_trips ON trip_id = id
+  const tripIds = selectJsonArray<string>(
+    logbook.database,
+    `SELECT json_group_array(id) AS json FROM trips CROSS JOIN datev_exported_trips ON trip_id = id
      WHERE local_date BETWEEN ? AND ?`,
     [range.from, range.to],
   );
-  return new Set(JSON.parse(row?.tripIds ?? '[]'));
+  return new Set(tripIds);
 }
 
 export function markTripsDatevExported(logbook: Logbook, tripIds: string[]): void {

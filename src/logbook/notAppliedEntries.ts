@@ -1,10 +1,8 @@
 import { NEW_TRIP_DEFAULTS, type Trip } from '../domain/trip';
-import { appendChangeLogEntry, listChangeLogEntries, listFieldChanges } from './changeLog';
+import { appendChangeLogEntry, listChangeLogEntries, listFieldChanges, type FieldChange } from './changeLog';
 import type { Logbook } from './logbook';
 
 // These functions keep values that lose a conflict. They run inside the caller's `commitChange`.
-
-type FieldChange = ReturnType<typeof listFieldChanges>[number];
 
 /** Skips a change that is already logged as not applied. */
 export function logNotApplied(logbook: Logbook, tripId: string, changes: FieldChange[]): void {

@@ -1,4 +1,4 @@
-import { selectRecords } from '../db/table';
+import { selectJsonArray, selectRecords } from '../db/table';
 import { plainTables } from '../db/tables';
 import {
   calculateOdometer,
@@ -28,14 +28,13 @@ export function listOdometerReadings(logbook: Logbook, vehicleId: string): Odome
 
 /** Includes the open trip: a reading taken on arrival precedes the detection of that trip's end by five minutes. */
 function listOdometerTrips(logbook: Logbook, vehicleId: string, { fromTime, toTime }: TimeRange): OdometerTrip[] {
-  // One JSON value crosses from SQLite to JavaScript several times faster than thousands of rows.
-  const [row] = logbook.database.queryRows<{ trips: string }>(
+  return selectJsonArray(
+    logbook.database,
     `SELECT json_group_array(json_object('id', id, 'startAt', start_at, 'endAt', end_at,
-              'gpsKm', gps_km, 'odoStart', odo_start, 'odoEnd', odo_end)) AS trips
+              'gpsKm', gps_km, 'odoStart', odo_start, 'odoEnd', odo_end)) AS json
      FROM trips WHERE vehicle_id = ? AND start_at BETWEEN ? AND ?`,
     [vehicleId, fromTime, toTime],
   );
-  return JSON.parse(row?.trips ?? '[]');
 }
 
 /**

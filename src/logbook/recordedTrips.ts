@@ -6,6 +6,7 @@ import { appendChangeLogEntry } from './changeLog';
 import { commitChange, type Logbook } from './logbook';
 import { findTripDefaults } from './preferences';
 import { findTrip, writeTrip } from './tripStore';
+import { hasUncommittedFields } from './tripSummaries';
 
 /** What GPS contributes to a trip. */
 export interface TripRecording extends Pick<Trip, 'id' | 'startAt' | 'endAt' | 'gpsKm' | 'simplifiedRoute'> {
@@ -78,7 +79,7 @@ export function isUneditedDraft(logbook: Logbook, tripId: string, savedUpdatedAt
   return (
     trip?.status === 'draft' &&
     trip.updatedAt <= savedUpdatedAt + ADDRESS_WRITE_COUNT &&
-    logbook.database.queryRows('SELECT 1 FROM drafts WHERE trip_id = ?', [tripId]).length === 0
+    !hasUncommittedFields(logbook, tripId)
   );
 }
 

@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import snakeCase from 'lodash/snakeCase';
+import { selectJsonArray } from '../db/table';
 import { calculateTripAmount, type TripAmount } from '../domain/amounts';
 import type { DateRange } from '../domain/periods';
 import type { LocalDate } from '../domain/records';
@@ -53,15 +54,15 @@ export interface DetailedReportTrip extends ReportTrip, Pick<Trip, (typeof DETAI
 
 function selectTrips<Row extends ReportTrip>(logbook: Logbook, range: DateRange, fields: (keyof Row & string)[]) {
   const jsonMembers = fields.map((field) => `'${field}', ${FIELD_EXPRESSIONS[field] ?? snakeCase(field)}`).join(', ');
-  // One JSON value crosses from SQLite to JavaScript several times faster than thousands of rows. The subquery
-  // takes its order from an index, whereas an ORDER BY inside the aggregate would sort.
-  const [row] = logbook.database.queryRows<{ trips: string }>(
-    `SELECT '[' || coalesce(group_concat(trip), '') || ']' AS trips FROM (
+  // The subquery takes its order from an index, whereas an ORDER BY inside the aggregate would sort.
+  const trips = selectJsonArray<Row>(
+    logbook.database,
+    `SELECT '[' || coalesce(group_concat(trip), '') || ']' AS json FROM (
        SELECT json_object(${jsonMembers}) AS trip FROM trips
        WHERE local_date BETWEEN ? AND ? AND status <> 'recording' ORDER BY local_date, start_at, rowid)`,
     [range.from, range.to],
   );
-  const trips: Row[] = JSON.parse(row?.trips ?? '[]');
+
   const vehiclesById = keyBy(listPlainRecords(logbook, 'vehicles'), 'id');
   const rateSchedule = getRateSchedule(logbook);
   for (const trip of trips) trip.amount = calculateTripAmount(trip, vehiclesById[trip.vehicleId], rateSchedule);

@@ -7,6 +7,7 @@ import { LogbookError } from './errors';
 import { commitChange, type Logbook } from './logbook';
 import { findPlainRecord } from './records';
 import { getTripInStatus, removeTrip, writeTrip } from './tripStore';
+import { hasUncommittedFields } from './tripSummaries';
 
 /** True from the first review on: reopening a trip must not open a way to change it without a log entry. */
 function hasBeenReviewed(logbook: Logbook, trip: Trip): boolean {
@@ -56,7 +57,7 @@ export function reopenTrip(logbook: Logbook, tripId: string): Trip {
 export function finaliseTrip(logbook: Logbook, tripId: string): Trip {
   return commitChange(logbook, () => {
     const trip = getTripInStatus(logbook, tripId, ['reviewed']);
-    if (logbook.database.queryRows('SELECT 1 FROM drafts WHERE trip_id = ?', [tripId]).length > 0) {
+    if (hasUncommittedFields(logbook, tripId)) {
       throw new LogbookError('unsavedDraft', `Trip ${tripId} has form fields that are not committed`);
     }
     return updateTrip(logbook, trip, {

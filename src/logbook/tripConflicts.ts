@@ -14,7 +14,7 @@ function getLocalCopy(logbook: Logbook, tripId: string): TripCopy {
 }
 
 /** True while the trip cannot be sent on its own. The request that sends it later meets the server's copy again. */
-function isOnHold(logbook: Logbook, localCopy: TripCopy): boolean {
+export function isOnHold(logbook: Logbook, localCopy: TripCopy): boolean {
   return (isTrip(localCopy) && localCopy.status === 'recording') || isInPendingReplacement(logbook, localCopy.id);
 }
 

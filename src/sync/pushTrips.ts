@@ -1,9 +1,8 @@
 import { ApiError } from '../api/apiError';
 import { decodeTripSet, PLAIN_COLLECTIONS, type TripSet } from '../api/wireFormat';
 import type { OutboxRow } from '../logbook/outbox';
-import { isInPendingReplacement } from '../logbook/pendingReplacements';
 import { findTripCopy, isTrip, listTripCopies } from '../logbook/tripCopies';
-import { acknowledgeTrip, resolveTripConflict } from '../logbook/tripConflicts';
+import { acknowledgeTrip, isOnHold, resolveTripConflict } from '../logbook/tripConflicts';
 import { pullCollections } from './pull';
 import { pushOutboxRows, type ApplyResponse, type PushContext } from './pushContext';
 
@@ -21,7 +20,7 @@ async function sendTrip(context: PushContext, row: OutboxRow): Promise<ApplyResp
   const { api, logbook } = context;
   const sentCopy = findTripCopy(logbook, row.recordId);
   if (!sentCopy) throw new Error(`The outbox refers to the missing trip ${row.recordId}`);
-  if ((isTrip(sentCopy) && sentCopy.status === 'recording') || isInPendingReplacement(logbook, sentCopy.id)) return;
+  if (isOnHold(logbook, sentCopy)) return;
   try {
     const storedCopy = isTrip(sentCopy) ? await api.putRecord('trips', sentCopy) : await api.deleteTrip(sentCopy);
     return () => acknowledgeTrip(logbook, row, storedCopy);
