@@ -1,4 +1,5 @@
 import noop from 'lodash/noop';
+import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 import { createApiClient, type Account } from '../api/apiClient';
 import { ApiError, hasApiErrorCode } from '../api/apiError';
@@ -40,14 +41,8 @@ export function createAccountService(dependencies: AccountDependencies): Account
   const { services, deviceStorage, sessionStore, tokenStore } = dependencies;
   const connection = { baseUrl: services.apiUrl, httpAdapter: services.network.httpAdapter };
   const anonymousApi = createApiClient(connection);
-  let lastTransition: Promise<unknown> = Promise.resolve();
-
   /** Runs changes of the session one at a time, since a 401 can arrive during any of them. */
-  function runTransition<Result>(transition: () => Promise<Result>): Promise<Result> {
-    const result = lastTransition.then(transition);
-    lastTransition = result.catch(noop);
-    return result;
-  }
+  const runTransition = pLimit(1);
 
   function getUserId(): string {
     const { user } = sessionStore.getState();

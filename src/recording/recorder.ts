@@ -1,6 +1,7 @@
 import type { i18n } from 'i18next';
 import inRange from 'lodash/inRange';
 import once from 'lodash/once';
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { readValue } from '../db/keyValue';
 import { advanceTime, startManualTrip, stopTrip } from '../domain/detection/detector';
@@ -67,15 +68,14 @@ export function createRecorder(services: Services, logbook: Logbook, i18n: i18n,
     warning: null,
     hasStartFailed: false,
   }));
-  let platformCalls = Promise.resolve();
+  const runInOrder = pLimit(1);
   let latestState = readValue(database, RECORDER_STATE);
   let latestStepAt = 0;
   let isClosed = false;
 
   /** Runs platform calls in order, so that an earlier location mode never overwrites a later one. */
   function enqueuePlatformCall(call: () => Promise<void>): Promise<void> {
-    platformCalls = platformCalls.then(call).catch(reportFailure);
-    return platformCalls;
+    return runInOrder(call).catch(reportFailure);
   }
 
   async function updateLocationMode(): Promise<void> {
@@ -160,7 +160,9 @@ export function createRecorder(services: Services, logbook: Logbook, i18n: i18n,
       else step.state.power = requestTracking(step.state.power, step.now);
     });
     if (services.clock.getTime() - previousFixAt > MAX_HEALTHY_FIX_INTERVAL_MS) return;
-    await enqueuePlatformCall(async () => (isClosed ? undefined : platform.watchdog.postponeIfDue()));
+    await enqueuePlatformCall(async () => {
+      if (!isClosed) await platform.watchdog.postponeIfDue();
+    });
   }
 
   return {
@@ -193,7 +195,11 @@ export function createRecorder(services: Services, logbook: Logbook, i18n: i18n,
       await updatePlatform(step.notices.filter(({ type }) => type !== 'tripSaved'));
       return step.notices.findLast((notice) => notice.type === 'tripSaved')?.trip ?? null;
     },
-    dismissWarning: () => void runStep(({ state }) => void (state.warning = null)).catch(reportFailure),
+    dismissWarning() {
+      runStep(({ state }) => {
+        state.warning = null;
+      }).catch(reportFailure);
+    },
     listWaypoints: (tripIds) => listWaypoints(database, tripIds),
     async close() {
       if (isClosed) return;

@@ -9,8 +9,9 @@ import type { RecordingStep } from './recordingStep';
 import { checkpointOpenTrip, deleteUnusedWaypoints, isCheckpointDue, saveEndedTrips } from './tripSaving';
 
 /**
- * Applies the pending fixes and `update` to the stored state, then writes its consequences to the logbook. All of it is synchronous, so steps
- * never interleave. The state is committed first: if the logbook write fails, the next step repeats it.
+ * Applies the pending fixes and `update` to the stored state, then writes its consequences to the logbook. All of it
+ * is synchronous, so steps never interleave. The state is committed first: if the logbook write fails, the next step
+ * repeats it.
  */
 export function runRecordingStep(
   logbook: Logbook,
