@@ -99,7 +99,9 @@ test('a CSV contains drafts only once "Finalised only" is off', async ({ app, pa
 
 test('a failed export says so, and can be repeated', async ({ app, page }) => {
   const setStorageFull = (isFull: boolean) =>
-    page.evaluate((value) => void (window.wegbuch.services.files.isStorageFull = value), isFull);
+    page.evaluate((value) => {
+      window.wegbuch.services.files.isStorageFull = value;
+    }, isFull);
   await app.openWithRecords(({ logbook, company }) => {
     savePlainRecord(logbook, 'companies', { ...company, postalAddress: '' });
     addFinalisedTrip(logbook);

@@ -92,7 +92,9 @@ test('a new phone restores the account after a failure and skips Setup', async (
   addTrip(logbook, { endAddress: 'Domplatz 1, 48143 Münster' });
   await workspace.syncEngine.syncNow();
   const heldRequests: Route[] = [];
-  await page.route('**/trips?*', (route) => void heldRequests.push(route));
+  await page.route('**/trips?*', (route) => {
+    heldRequests.push(route);
+  });
   // The first page gets one trip only, so that the restore stays at the request for the second page.
   await page.route('**/trips?since=0&*', (route) => route.continue({ url: `${API_URL}/trips?since=0&limit=1` }));
   await app.open();

@@ -70,7 +70,9 @@ export async function startGoServer(): Promise<GoServer> {
     url,
     databaseUrl,
     kill,
-    restart: async () => void (await launchServer(new URL(url).port)),
+    async restart() {
+      await launchServer(new URL(url).port);
+    },
     async stop() {
       await kill();
       databaseProcess.stdin.end();

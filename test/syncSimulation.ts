@@ -72,7 +72,9 @@ const COMMANDS = {
   chooseNewPartner(logbook, trip, history) {
     editTrip(logbook, trip.id, { partnerId: findOrCreatePartner(logbook, createText(history)).id });
   },
-  review: (logbook, trip) => void markTripReviewed(logbook, trip.id),
+  review(logbook, trip) {
+    markTripReviewed(logbook, trip.id);
+  },
   finalise(logbook, trip, history) {
     if (trip.status === 'draft') markTripReviewed(logbook, trip.id);
     finaliseTrip(logbook, trip.id);
@@ -84,7 +86,9 @@ const COMMANDS = {
     forgetTexts(history, trip);
     history.deletedKmTenths += convertKmToTenths(trip.gpsKm);
   },
-  split: (logbook, trip) => void splitTrip(logbook, trip.id, Math.floor(convertKmToTenths(trip.gpsKm) / 2), []),
+  split(logbook, trip) {
+    splitTrip(logbook, trip.id, Math.floor(convertKmToTenths(trip.gpsKm) / 2), []);
+  },
   merge(logbook, trip) {
     const option = listMergeOptions(logbook, trip.id).find(({ blocker }) => !blocker);
     if (option) mergeTrips(logbook, trip.id, option.adjacentTrip.id);

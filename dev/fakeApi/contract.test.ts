@@ -26,7 +26,9 @@ describe.each([
   ['the Go server', startGoServer],
 ])('%s', (_name, startServer) => {
   let server: { url: string; stop(): Promise<void> };
-  beforeAll(async () => void (server = await startServer()), GO_SERVER_START_TIMEOUT_MS);
+  beforeAll(async () => {
+    server = await startServer();
+  }, GO_SERVER_START_TIMEOUT_MS);
   afterAll(() => server?.stop());
 
   async function createAccount() {

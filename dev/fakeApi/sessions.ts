@@ -75,7 +75,9 @@ export function createSessions(onCode?: (email: string, code: string) => void) {
       if (user.isDeleted) throw new HttpError(401, { code: 'account_deleted', message: 'The account is deleted' });
       return { user, token };
     },
-    revokeSession: (token: string): void => void usersByToken.delete(token),
+    revokeSession(token: string): void {
+      usersByToken.delete(token);
+    },
     revokeAllSessions: (): void => usersByToken.clear(),
     deleteUser(user: UserStore): void {
       usersByEmail.delete(user.email);

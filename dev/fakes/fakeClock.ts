@@ -16,7 +16,11 @@ export function createFakeClock(startTime: number): FakeClock {
   return {
     getTime: () => time,
     getUtcOffsetMinutes: getBerlinUtcOffsetMinutes,
-    setTime: (timestampMs) => void (time = timestampMs),
-    advanceTime: (durationMs) => void (time += durationMs),
+    setTime(timestampMs) {
+      time = timestampMs;
+    },
+    advanceTime(durationMs) {
+      time += durationMs;
+    },
   };
 }

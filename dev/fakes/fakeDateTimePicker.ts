@@ -12,7 +12,9 @@ export function createFakeDateTimePicker(): FakeDateTimePicker {
   function Picker(props: DateTimePickerProps) {
     useEffect(() => {
       openPickers.add(props);
-      return () => void openPickers.delete(props);
+      return () => {
+        openPickers.delete(props);
+      };
     }, [props]);
     return null;
   }

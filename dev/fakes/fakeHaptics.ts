@@ -6,5 +6,10 @@ export interface FakeHaptics extends HapticsService {
 
 export function createFakeHaptics(): FakeHaptics {
   const playedFeedback: HapticFeedback[] = [];
-  return { playedFeedback, playFeedback: (feedback) => void playedFeedback.push(feedback) };
+  return {
+    playedFeedback,
+    playFeedback: (feedback) => {
+      playedFeedback.push(feedback);
+    },
+  };
 }

@@ -26,7 +26,9 @@ export function createFakeLocation(handleEvent: LocationEventHandler): FakeLocat
       if (location.rejectsStart) throw new Error(`Cannot start location updates in mode ${request.mode}`);
       location.request = request;
     },
-    stopUpdates: async () => void (location.request = null),
+    async stopUpdates() {
+      location.request = null;
+    },
     getUptimeMs: async () => location.uptimeMs,
     emitFixes: (fixes) => handleEvent({ type: 'fixes', fixes }),
     emitEvent: handleEvent,

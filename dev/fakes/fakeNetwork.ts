@@ -30,7 +30,9 @@ export function createFakeNetwork(WebSocketClass: typeof WebSocket): FakeNetwork
     isOnline: onlineStore.getState,
     subscribe: (listener) => onlineStore.subscribe((isOnline) => listener(isOnline)),
     setOnline: (isOnline) => onlineStore.setState(isOnline),
-    setInterceptor: (newInterceptor) => void (interceptor = newInterceptor),
+    setInterceptor(newInterceptor) {
+      interceptor = newInterceptor;
+    },
     async httpAdapter(config) {
       assertOnline(config);
       const send = () => sendRequest(config).finally(() => assertOnline(config));

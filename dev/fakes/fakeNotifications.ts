@@ -17,8 +17,12 @@ export function createFakeNotifications(): FakeNotifications {
     shown,
     scheduled,
     configureChannels: async () => undefined,
-    show: async (notification) => void shown.set(notification.id, notification),
-    schedule: async (notification, dueAt) => void scheduled.set(notification.id, { ...notification, dueAt }),
+    async show(notification) {
+      shown.set(notification.id, notification);
+    },
+    async schedule(notification, dueAt) {
+      scheduled.set(notification.id, { ...notification, dueAt });
+    },
     async cancel(id) {
       shown.delete(id);
       scheduled.delete(id);
@@ -30,7 +34,9 @@ export function createFakeNotifications(): FakeNotifications {
     subscribeToTaps(listener) {
       listeners.add(listener);
       pendingTargets.splice(0).forEach((target) => listener(target));
-      return () => void listeners.delete(listener);
+      return () => {
+        listeners.delete(listener);
+      };
     },
     tap(id) {
       const notification = shown.get(id);

@@ -24,7 +24,9 @@ export function createFakePermissions(platform: DeviceInfo['platform']): FakePer
       notifications: 'granted',
     },
     userAllows: true,
-    setStates: (states) => void (permissions.states = { ...permissions.states, ...states }),
+    setStates(states) {
+      permissions.states = { ...permissions.states, ...states };
+    },
     reset: () =>
       permissions.setStates({
         preciseLocation: 'undetermined',

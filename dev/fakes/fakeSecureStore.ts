@@ -14,8 +14,12 @@ export function createFakeSecureStore(): FakeSecureStore {
       if (store.isLocked) throw new Error(`Cannot read ${key}: the keychain is locked`);
       return store.items.get(key) ?? null;
     },
-    setItem: async (key, value) => void store.items.set(key, value),
-    deleteItem: async (key) => void store.items.delete(key),
+    async setItem(key, value) {
+      store.items.set(key, value);
+    },
+    async deleteItem(key) {
+      store.items.delete(key);
+    },
   };
   return store;
 }

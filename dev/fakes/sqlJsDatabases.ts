@@ -8,8 +8,12 @@ export interface SqlJsDatabases extends DatabaseService {
 
 function wrapConnection(connection: SqlJsDatabase): Database {
   return {
-    executeScript: (sql) => void connection.exec(sql),
-    runStatement: (sql, parameters = []) => void connection.run(sql, parameters),
+    executeScript(sql) {
+      connection.exec(sql);
+    },
+    runStatement(sql, parameters = []) {
+      connection.run(sql, parameters);
+    },
     queryRows<Row>(sql: string, parameters: SqlValue[] = []) {
       const statement = connection.prepare(sql, parameters);
       try {

@@ -30,7 +30,9 @@ export function createApp(page: Page) {
   /** Opens a fresh installation, which shows Sign-in. */
   async function open(device?: PreviewTestOptions['device']): Promise<void> {
     const testOptions = { apiUrl: API_URL, clockOffsetMs: DEFAULT_START_TIME - Date.now(), device };
-    await page.addInitScript((options) => void (window.wegbuchTestOptions = options), testOptions);
+    await page.addInitScript((options) => {
+      window.wegbuchTestOptions = options;
+    }, testOptions);
     await page.goto('/', { timeout: LOAD_TIMEOUT_MS });
     await waitUntilLoaded();
   }

@@ -25,7 +25,9 @@ import { createTokenStore } from './tokenStore';
 const SIGNED_OUT = { user: null, isExpired: false };
 
 let api: FakeApi;
-beforeAll(async () => void (api = await startFakeApi()));
+beforeAll(async () => {
+  api = await startFakeApi();
+});
 afterAll(() => api.stop());
 
 /** A new process on the same device: another `services` object gets another runtime. */

@@ -25,7 +25,9 @@ export const databases: DatabaseService = {
     const connection = getConnection(name, location);
     return {
       executeScript: (sql) => connection.execSync(sql),
-      runStatement: (sql, parameters = []) => void connection.runSync(sql, parameters),
+      runStatement(sql, parameters = []) {
+        connection.runSync(sql, parameters);
+      },
       queryRows: (sql, parameters = []) => connection.getAllSync(sql, parameters),
     };
   },

@@ -114,7 +114,9 @@ describe('location updates on iOS', () => {
 describe('background tasks', () => {
   async function runTask(taskName: string, body: object): Promise<LocationEvent[]> {
     const events: LocationEvent[] = [];
-    defineLocationTasks(async (event) => void events.push(event));
+    defineLocationTasks(async (event) => {
+      events.push(event);
+    });
     const executor = jest.mocked(defineTask).mock.calls.findLast(([name]) => name === taskName)?.[1];
     await executor?.({ data: null, error: null, executionInfo: { eventId: '1', taskName }, ...body });
     return events;

@@ -67,6 +67,8 @@ export function createAddressQueue({ appState, clock, geocoder }: Services, logb
       return activeRun;
     },
     resetBackoff: () => failuresByKey.clear(),
-    close: () => void (isClosed = true),
+    close() {
+      isClosed = true;
+    },
   };
 }

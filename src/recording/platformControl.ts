@@ -30,7 +30,9 @@ export function createPlatformControl(services: Services, database: Database, i1
       appliedRequest = request;
     },
     /** Makes the next request reach the platform, which may have stopped the updates unnoticed. */
-    forgetLocationRequest: () => void (appliedRequest = undefined),
+    forgetLocationRequest() {
+      appliedRequest = undefined;
+    },
     async showNotices(notices: RecordingNotice[]): Promise<void> {
       for (const notice of notices) await notifications.show(buildNotification(i18n, notice));
     },

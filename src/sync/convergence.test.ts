@@ -15,7 +15,9 @@ const TIMEOUT_PER_RUN_MS = 15_000;
 type SyncedState = ReturnType<typeof readSyncedState>;
 
 let server: GoServer;
-beforeAll(async () => void (server = await startGoServer()), GO_SERVER_START_TIMEOUT_MS);
+beforeAll(async () => {
+  server = await startGoServer();
+}, GO_SERVER_START_TIMEOUT_MS);
 afterAll(() => server?.stop());
 
 function sumKmTenths(trips: Trip[]): number {

@@ -22,7 +22,9 @@ import { pullCollections } from './pull';
 import { getTripSyncState } from './syncStatus';
 
 let server: GoServer;
-beforeAll(async () => void (server = await startGoServer()), GO_SERVER_START_TIMEOUT_MS);
+beforeAll(async () => {
+  server = await startGoServer();
+}, GO_SERVER_START_TIMEOUT_MS);
 afterAll(() => server?.stop());
 
 async function queryServerRows(sql: string, parameters: string[]): Promise<Record<string, unknown>[]> {

@@ -13,7 +13,9 @@ import { getTrip } from '../logbook/tripStore';
 const REVIEWED = { status: 'reviewed', category: 'private' } as const;
 
 let api: FakeApi;
-beforeAll(async () => void (api = await startFakeApi()));
+beforeAll(async () => {
+  api = await startFakeApi();
+});
 afterAll(() => api.stop());
 
 function split({ logbook }: SignedInDevice, trip: Trip, firstKm: number) {

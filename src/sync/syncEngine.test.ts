@@ -18,7 +18,9 @@ import { getTripSyncState } from './syncStatus';
 let api: FakeApi;
 const startedDevices: SignedInDevice[] = [];
 
-beforeAll(async () => void (api = await startFakeApi()));
+beforeAll(async () => {
+  api = await startFakeApi();
+});
 afterAll(() => api.stop());
 afterEach(async () => {
   await Promise.all(startedDevices.splice(0).map(({ syncEngine }) => syncEngine.stop()));

@@ -23,7 +23,9 @@ import { deleteTrip, editTrip } from '../logbook/tripCommands';
 import type { PullProgress } from './syncStatus';
 
 let api: FakeApi;
-beforeAll(async () => void (api = await startFakeApi()));
+beforeAll(async () => {
+  api = await startFakeApi();
+});
 afterAll(() => api.stop());
 
 function appendNotes(logbook: Logbook, tripId: string, notes: string[]): void {

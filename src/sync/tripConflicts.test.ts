@@ -14,7 +14,9 @@ import { listChangeLogEntries } from '../logbook/changeLog';
 const REVIEWED = { status: 'reviewed', category: 'private' } as const;
 
 let api: FakeApi;
-beforeAll(async () => void (api = await startFakeApi()));
+beforeAll(async () => {
+  api = await startFakeApi();
+});
 afterAll(() => api.stop());
 
 /** Writes as the recorder does, without the rules for a user's edit. */

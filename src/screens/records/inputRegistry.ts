@@ -10,7 +10,9 @@ export interface InputRegistry {
 export function createInputRegistry(): InputRegistry {
   const inputs = new Map<string, TextInput | null>();
   return {
-    registerInput: (name, input) => void inputs.set(name, input),
+    registerInput(name, input) {
+      inputs.set(name, input);
+    },
     focusFirstInput(isMatch) {
       [...inputs].find(([name]) => isMatch(name))?.[1]?.focus();
     },
