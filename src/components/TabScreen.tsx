@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { AppText } from './AppText';
 import { ScreenBody, type ScreenBodyProps } from './ScreenBody';
+import { toastStore } from './toastStore';
 
 interface TabScreenProps extends ScreenBodyProps {
   title: string;
@@ -12,6 +14,16 @@ interface TabScreenProps extends ScreenBodyProps {
   accessory?: ReactNode;
   /** Lies over the bottom right corner. Leave 88 dp free below the content. */
   floatingAction?: ReactNode;
+}
+
+const FLOATING_ACTION_MARGIN = 16;
+/** The gap below a toast plus the one above it. */
+const TOAST_MARGIN = 36;
+
+/** Rises above a toast, so that neither covers the other. */
+function FloatingActionFrame({ children }: { children: ReactNode }) {
+  const bottom = useStore(toastStore, ({ toast, height }) => (toast ? height + TOAST_MARGIN : FLOATING_ACTION_MARGIN));
+  return <View style={{ position: 'absolute', right: FLOATING_ACTION_MARGIN, bottom }}>{children}</View>;
 }
 
 /** The layout of one of the four tabs. */
@@ -35,7 +47,7 @@ export function TabScreen({ title, subtitle, accessory, floatingAction, ...bodyP
         )}
       </View>
       <ScreenBody {...bodyProps} />
-      {floatingAction ? <View className="absolute bottom-4 right-4">{floatingAction}</View> : null}
+      {floatingAction ? <FloatingActionFrame>{floatingAction}</FloatingActionFrame> : null}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { IconCircle } from './IconCircle';
 import { SlideIn } from './SlideIn';
-import { hideToast, toastStore } from './toastStore';
+import { findOutletToast, hideToast, toastStore } from './toastStore';
 import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a screen's footer. */
@@ -26,7 +26,7 @@ const TONE_ICONS = {
 export function ToastOutlet() {
   const outletId = useId();
   const insets = useSafeAreaInsets();
-  const toast = useStore(toastStore, (state) => (state.outletIds.at(-1) === outletId ? state.toast : null));
+  const toast = useStore(toastStore, (state) => findOutletToast(state, outletId));
 
   useEffect(() => {
     toastStore.setState(({ outletIds }) => ({ outletIds: [...outletIds, outletId] }));
@@ -58,6 +58,7 @@ function Toast({ message, tone = 'success', action }: ToastOptions) {
   return (
     <View
       testID="toast"
+      onLayout={({ nativeEvent }) => toastStore.setState({ height: nativeEvent.layout.height })}
       className="min-h-14 flex-row items-center rounded-control border border-white/10 bg-hero py-1 pl-3.5 pr-1"
       style={SHADOWS.floating}
     >

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../hooks/useRuntime';
 import { ShowToastContext, type ShowToast } from '../hooks/useToast';
 import { ToastOutlet } from './ToastOutlet';
-import { hideToast, toastStore } from './toastStore';
+import { hideToast, setToast, toastStore } from './toastStore';
 
 const SHORT_TIMEOUT_MS = 3500;
 /** For a toast with an action or an error. */
@@ -19,7 +19,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     (options) => {
       if (options.tone !== 'info') haptics.playFeedback(options.tone ?? 'success');
       AccessibilityInfo.announceForAccessibility(options.message);
-      toastStore.setState({ toast: options });
+      setToast(options);
     },
     [haptics],
   );

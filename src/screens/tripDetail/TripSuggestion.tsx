@@ -1,4 +1,3 @@
-import { Card } from '../../components/Card';
 import type { Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { findSuggestion } from '../../logbook/suggestions';
@@ -14,14 +13,12 @@ export function TripSuggestion({ trip, tripForm }: { trip: Trip; tripForm: TripF
   return (
     <>
       {suggestion && (
-        <Card padded={false} className="p-2">
-          <SuggestionRow
-            suggestion={suggestion}
-            onAccept={() => {
-              if (tripForm.commitFields()) actions.accept([{ trip, suggestion }]);
-            }}
-          />
-        </Card>
+        <SuggestionRow
+          suggestion={suggestion}
+          onAccept={() => {
+            if (tripForm.commitFields()) actions.accept([{ trip, suggestion }]);
+          }}
+        />
       )}
       <ReviewPrompts actions={actions} />
     </>
