@@ -73,7 +73,7 @@ function addMasterRecords(logbook: Logbook) {
   return {
     carId: addVehicle(logbook, 'VW Golf', 'WAF-LB 204', 36_240),
     vanId: addVehicle(logbook, 'Renault Kangoo', 'WAF-LB 77', 112_530),
-    designCompanyId: addCompany(logbook, 'Brandt Design', 'SKR04', '55003', 15.8),
+    designCompanyId: addCompany(logbook, 'Brandt Design', 'SKR04', '55003', 14.9),
     photoCompanyId: addCompany(logbook, 'Brandt Fotografie', 'SKR03', '55004', null),
   };
 }

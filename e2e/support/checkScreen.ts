@@ -34,7 +34,10 @@ async function saveScreenshots(page: Page, outputDirectory: string, screenName: 
     await page.setViewportSize(viewport);
     await changeLanguage(language);
     await page.waitForTimeout(SETTLE_DURATION_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${screenName}.${suffix}.png`) });
+    // A toast keeps the language in which it appeared.
+    const style = language === testLanguage ? '' : '[data-testid="toast"] { visibility: hidden }';
+    await page.screenshot({ path: path.join(outputDirectory, `${screenName}.${suffix}.png`), style });
+    if (colorScheme === 'dark') await expectNoAccessibilityViolations(page, `${screenName} in dark mode`);
   }
   await changeLanguage(testLanguage);
 }
