@@ -3,6 +3,7 @@ const createScreenProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupNativeMocks.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupScreenTests.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|nativewind|windows-1252))',

@@ -5,5 +5,5 @@ import type { Services } from '../src/services/services';
 /** Renders the whole app on `device`, such as the result of `createTestDevice()`, and waits for its first screen. */
 export async function renderApp(device: { services: Services }): Promise<void> {
   render(<App services={device.services} />);
-  await screen.findAllByRole('heading', {}, { timeout: 20_000 });
+  await screen.findAllByRole('heading');
 }

@@ -23,7 +23,7 @@ test('two quick presses open one share sheet', async () => {
   fireEvent.press(button);
 
   expect(screen.getByText('Creating the file…')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.getByText('Create and share')).toBeOnTheScreen(), { timeout: 20_000 });
+  await waitFor(() => expect(screen.getByText('Create and share')).toBeOnTheScreen());
   expect(device.services.files.sharedFiles.map(({ name }) => name)).toEqual([
     'Logbook_Brandt-Design_2027-01-01_2027-01-31.pdf',
   ]);

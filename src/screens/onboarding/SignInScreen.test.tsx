@@ -21,12 +21,10 @@ async function submitEmail(answerRequest: RequestInterceptor) {
   return device;
 }
 
-const WAIT_OPTIONS = { timeout: 10_000 };
-
 test('the code field offers the number pad and one-time-code autofill', async () => {
   await submitEmail(acceptRequest);
 
-  const codeField = await screen.findByLabelText('Sign-in code', {}, WAIT_OPTIONS);
+  const codeField = await screen.findByLabelText('Sign-in code');
 
   expect(codeField).toHaveProp('inputMode', 'numeric');
   expect(codeField).toHaveProp('autoComplete', 'one-time-code');
@@ -34,19 +32,19 @@ test('the code field offers the number pad and one-time-code autofill', async ()
 
 test('a new code can be requested once the countdown has ended', async () => {
   const { services } = await submitEmail(acceptRequest);
-  expect(await screen.findByRole('button', { name: 'Resend in 0:45' }, WAIT_OPTIONS)).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Resend in 0:45' })).toBeDisabled();
 
   services.clock.advanceTime(45_000);
-  const resendButton = await screen.findByRole('button', { name: 'Resend code' }, WAIT_OPTIONS);
+  const resendButton = await screen.findByRole('button', { name: 'Resend code' });
   await act(async () => fireEvent.press(resendButton));
 
-  expect(await screen.findByText(/A new code is on its way/, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText(/A new code is on its way/)).toBeOnTheScreen();
 });
 
 test('Change e-mail returns to the typed address', async () => {
   await submitEmail(acceptRequest);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Change e-mail' }, WAIT_OPTIONS));
+  fireEvent.press(await screen.findByRole('button', { name: 'Change e-mail' }));
 
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('lena@example.com');
 });
@@ -54,5 +52,5 @@ test('Change e-mail returns to the typed address', async () => {
 test('a block of a day is stated in hours', async () => {
   await submitEmail(answerWithError(429, { code: 'too_many_attempts' }, { 'retry-after': '86400' }));
 
-  expect(await screen.findByText('Too many attempts. Try again in 24 hours.', {}, WAIT_OPTIONS)).toBeOnTheScreen();
+  expect(await screen.findByText('Too many attempts. Try again in 24 hours.')).toBeOnTheScreen();
 });

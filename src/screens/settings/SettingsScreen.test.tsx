@@ -22,7 +22,7 @@ test('with the production billing adapter the paywall offers no purchase', async
 
   pressButton('Go Premium');
 
-  expect(await screen.findByText('Purchases are unavailable', {}, { timeout: 10_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Purchases are unavailable')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Subscribe/ })).toBeNull();
 });
 

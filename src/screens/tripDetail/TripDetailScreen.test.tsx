@@ -28,6 +28,14 @@ async function openBusinessTrip(fields = {}, prepare = (_logbook, _trip) => {}) 
   };
 }
 
+/** The app logs each failed write, which is expected here. */
+function makeWritesFail(logbook) {
+  jest.spyOn(console, 'warn').mockImplementation();
+  logbook.database.executeScript('PRAGMA query_only = ON');
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 const FINALISED = { status: 'finalised', finalisedPartnerName: 'Kranich GmbH' };
 
 describe('status', () => {
@@ -239,7 +247,7 @@ describe('typed text', () => {
 
   test('stays in the form if saving fails, and is saved once it works again', async () => {
     const { logbook, getStoredTrip } = await openBusinessTrip();
-    logbook.database.executeScript('PRAGMA query_only = ON');
+    makeWritesFail(logbook);
     enterText('Purpose', 'Kickoff');
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Purpose')).toHaveDisplayValue('Kickoff');
@@ -251,7 +259,7 @@ describe('typed text', () => {
 
   test('that could not be autosaved is not left without a question', async () => {
     const { logbook } = await openBusinessTrip();
-    logbook.database.executeScript('PRAGMA query_only = ON');
+    makeWritesFail(logbook);
     typeText('Purpose', 'Kickoff');
     pressButton('Back');
 
