@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
 import { addOdometerReading } from '../src/logbook/odometer';
 import { addTrip } from '../test/fixtures';
@@ -5,9 +6,9 @@ import { expect, test } from './fixtures';
 
 test('a dashboard reading reveals a gap, and one tap turns it into a trip', async ({ app, page }) => {
   await app.openWithRecords(({ logbook, services, vehicle }) => {
-    services.clock.setTime(DEFAULT_START_TIME - 3 * 86_400_000);
+    services.clock.setTime(DEFAULT_START_TIME - 3 * millisecondsInDay);
     addOdometerReading(logbook, vehicle.id, 48_809);
-    addTrip(logbook, { startAt: DEFAULT_START_TIME - 86_400_000, gpsKm: 23.8 });
+    addTrip(logbook, { startAt: DEFAULT_START_TIME - millisecondsInDay, gpsKm: 23.8 });
   });
   await app.openTab('Settings');
   await app.pressButton(/^Vehicles/);

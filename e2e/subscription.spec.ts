@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times';
 import { DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
 import { createFakePurchase, type FakeBilling } from '../dev/fakes/fakeBilling';
@@ -6,8 +7,6 @@ import { deleteTrip } from '../src/logbook/tripCommands';
 import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';
 import type { App } from './support/app';
-
-const DAY_MS = 86_400_000;
 
 function configureStore(page: Page, settings: Partial<FakeBilling>): Promise<void> {
   return page.evaluate((values) => void Object.assign(window.wegbuch.services.billing, values), settings);
@@ -64,7 +63,7 @@ test('the paywall explains an expired plan and a store that fails, is slow or ha
   app,
   page,
 }) => {
-  const { productId, receipt } = createFakePurchase('premium_monthly', DEFAULT_START_TIME - DAY_MS);
+  const { productId, receipt } = createFakePurchase('premium_monthly', DEFAULT_START_TIME - millisecondsInDay);
   await app.openWithRecords(({ workspace }) => workspace.api.redeemReceipt({ productId, receipt }));
 
   await configureStore(page, { productsOutcome: 'fails' });
@@ -101,7 +100,9 @@ test('acceptance check 7: at 20 trips a drive is not saved, and a notification o
 }) => {
   // The trips come from another phone, as after a reinstall, and one of them is deleted.
   await app.openWithRecords(({ logbook }) => {
-    const trips = times(20, (index) => addTrip(logbook, { startAt: DEFAULT_START_TIME - (index + 1) * DAY_MS }));
+    const trips = times(20, (index) =>
+      addTrip(logbook, { startAt: DEFAULT_START_TIME - (index + 1) * millisecondsInDay }),
+    );
     trips.slice(-1).forEach(({ id }) => deleteTrip(logbook, id));
   });
   const driveThroughTown = () => page.evaluate(() => window.wegbuch.replayDrive('town'));

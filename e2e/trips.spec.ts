@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createDemoTripLeg } from '../dev/demo/createDemoTrip';
 import type { Logbook } from '../src/logbook/logbook';
 import { getReviewSummary } from '../src/logbook/reviewQueue';
@@ -151,9 +152,9 @@ test('the list loads older days while scrolling, and a search finds them', async
     const fields = { category: 'commute', status: 'finalised' } as const;
     const { startAt, endAt, ...route } = buildRoute(HOME, OFFICE, '01-11T08:00');
     for (let dayIndex = 0; dayIndex < 17; dayIndex += 1) {
-      addTrip(logbook, { ...route, ...fields, startAt: startAt - dayIndex * 86_400_000 });
+      addTrip(logbook, { ...route, ...fields, startAt: startAt - dayIndex * millisecondsInDay });
     }
-    addClientVisit(logbook, { startAt: startAt - 40 * 86_400_000, endAt: endAt - 40 * 86_400_000 });
+    addClientVisit(logbook, { startAt: startAt - 40 * millisecondsInDay, endAt: endAt - 40 * millisecondsInDay });
   });
 
   await page.getByTestId('trip-list').hover();

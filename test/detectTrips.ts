@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import chunk from 'lodash/chunk';
 import sortBy from 'lodash/sortBy';
 import { Scenario } from '../dev/drives/scenario';
@@ -7,7 +8,6 @@ import { INITIAL_DETECTOR_STATE, type DetectionEvent } from '../src/domain/detec
 import { isConfirmed } from '../src/domain/detection/tripStart';
 
 export const START_TIME = Date.parse('2027-01-11T08:00:00Z');
-export const MINUTE_MS = 60_000;
 
 /** Returns the confirmed trips after all batches and ten further minutes. */
 export function detectTripsInBatches(batches: LocationFix[][]) {
@@ -19,7 +19,7 @@ export function detectTripsInBatches(batches: LocationFix[][]) {
     state = detection.state;
     events.push(...detection.events);
   }
-  events.push(...advanceTime(state, now + 10 * MINUTE_MS).events);
+  events.push(...advanceTime(state, now + 10 * millisecondsInMinute).events);
   return events
     .flatMap((event) => (event.type === 'tripEnded' && isConfirmed(event.trip) ? [event.trip] : []))
     .map(({ startAt, lastWaypoint, distanceMeters }) => ({ startAt, end: lastWaypoint, km: distanceMeters / 1000 }));

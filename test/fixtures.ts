@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { createNodeServices, DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
 import { openDeviceStorage } from '../src/account/deviceStorage';
@@ -41,7 +42,7 @@ export function addCompany(logbook: Logbook, fields = {}) {
 
 /** Builds a 10 km draft of 20 minutes that starts three hours before the default test time. */
 export function buildTrip(fields: Partial<Trip> = {}): Trip {
-  const startAt = fields.startAt ?? DEFAULT_START_TIME - 3 * 3_600_000;
+  const startAt = fields.startAt ?? DEFAULT_START_TIME - 3 * millisecondsInHour;
   return {
     ...NEW_TRIP_DEFAULTS,
     id: randomUUID(),

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { createSignedInDevice } from '../dev/createSignedInDevice';
 import { encodeRoute } from '../src/domain/route';
@@ -19,12 +20,12 @@ export function createEmail(): string {
  * Its fake clock starts an hour before the server's, so that the server caps no `updatedAt`.
  */
 export async function signInTestDevice(apiUrl: string, email = createEmail()) {
-  const device = await createSignedInDevice(email, { apiUrl, startTime: Date.now() - 3_600_000 });
+  const device = await createSignedInDevice(email, { apiUrl, startTime: Date.now() - millisecondsInHour });
   const { syncEngine } = device.workspace;
   return { ...device, syncEngine, email, sync: syncEngine.syncNow };
 }
 
-export type SignedInDevice = Awaited<ReturnType<typeof signInTestDevice>>;
+export type SyncTestDevice = Awaited<ReturnType<typeof signInTestDevice>>;
 
 /** Like `signInTestDevice`, for a new account that has completed onboarding and is synced. */
 export async function createOnboardedDevice(apiUrl: string) {
@@ -46,7 +47,7 @@ export async function createDevicePair(apiUrl: string, tripFields: Partial<Trip>
   return { first, second, trip };
 }
 
-export async function syncInOrder(...devices: SignedInDevice[]): Promise<void> {
+export async function syncInOrder(...devices: SyncTestDevice[]): Promise<void> {
   for (const device of devices) await device.sync();
 }
 

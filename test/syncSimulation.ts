@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import type { RequestInterceptor } from '../dev/fakes/fakeNetwork';
 import { convertKmToTenths, type Trip } from '../src/domain/trip';
@@ -9,11 +10,10 @@ import { appendTripNote, deleteTrip, editTrip, finaliseTrip, markTripReviewed } 
 import { listMergeOptions, mergeTrips, splitTrip } from '../src/logbook/tripReplacements';
 import { addTrip } from './fixtures';
 import { answerWithError, dropRequest, dropResponse, runDuringRequest } from './networkFaults';
-import { TEST_ROUTE, type SignedInDevice } from './signedInDevice';
+import { TEST_ROUTE, type SyncTestDevice } from './signedInDevice';
 import { readSyncedState } from './syncedState';
 
 const FIRST_START_TIME = Date.parse('2026-03-02T07:00:00Z');
-const HOUR_MS = 3_600_000;
 
 /** What the users did and saw, against which the final state is checked. */
 export interface History {
@@ -44,7 +44,7 @@ export function createHistory(): History {
 }
 
 export function addSimulatedTrip(logbook: Logbook, history: History): void {
-  const startAt = FIRST_START_TIME + history.addedTripCount * HOUR_MS;
+  const startAt = FIRST_START_TIME + history.addedTripCount * millisecondsInHour;
   const { gpsKm } = addTrip(logbook, { startAt, gpsKm: 16, category: 'private', simplifiedRoute: TEST_ROUTE });
   history.addedTripCount += 1;
   history.addedKmTenths += convertKmToTenths(gpsKm);
@@ -120,7 +120,10 @@ export const stepArbitrary = fc.record({
     { weight: 14, arbitrary: fc.record({ command: commandArbitrary }) },
     { weight: 6, arbitrary: fc.record({ sync: requestEventsArbitrary }) },
     { weight: 1, arbitrary: fc.record({ isOnline: fc.boolean() }) },
-    { weight: 1, arbitrary: fc.record({ clockShiftMs: fc.integer({ min: -3 * HOUR_MS, max: 3 * HOUR_MS }) }) },
+    {
+      weight: 1,
+      arbitrary: fc.record({ clockShiftMs: fc.integer({ min: -3 * millisecondsInHour, max: 3 * millisecondsInHour }) }),
+    },
   ),
 });
 
@@ -149,7 +152,7 @@ function observeDevice(logbook: Logbook, history: History): void {
     .forEach((trip) => history.finalisedTrips.set(trip.id, trip));
 }
 
-export async function runAction({ logbook, services, syncEngine }: SignedInDevice, history: History, action: Action) {
+export async function runAction({ logbook, services, syncEngine }: SyncTestDevice, history: History, action: Action) {
   if ('command' in action) runCommand(logbook, history, action.command);
   if ('isOnline' in action) services.network.setOnline(action.isOnline);
   if ('clockShiftMs' in action) services.clock.advanceTime(action.clockShiftMs);

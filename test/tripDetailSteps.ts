@@ -1,7 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 export function pressButton(name: string | RegExp): void {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Waits for the control, presses it, and lets the promises that the press starts settle. */
+export async function findAndPress(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
 }
 
 export function typeText(label: string, text: string): void {

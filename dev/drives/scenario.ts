@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { LocationFix } from '../../src/domain/detection/locationFix';
 import type { Position } from '../../src/domain/geo';
 import { HOME } from '../demo/demoLocations';
@@ -35,7 +36,7 @@ export class Scenario {
   }
 
   move(distanceKm: number, speedKmh: number, options: LegOptions = {}): this {
-    return this.addLeg((distanceKm / speedKmh) * 3_600_000, speedKmh / 3.6, options);
+    return this.addLeg((distanceKm / speedKmh) * millisecondsInHour, speedKmh / 3.6, options);
   }
 
   rest(minutes: number, options: LegOptions = {}): this {

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { strFromU8, unzipSync } from 'fflate';
 import omit from 'lodash/omit';
 import { randomUUID } from 'node:crypto';
@@ -128,7 +129,7 @@ describe.each([
     });
 
     test('an updatedAt in the future is capped', async () => {
-      expect((await putTrip({ updatedAt: Date.now() + 3_600_000 })).updatedAt).toBeLessThanOrEqual(Date.now());
+      expect((await putTrip({ updatedAt: Date.now() + millisecondsInHour })).updatedAt).toBeLessThanOrEqual(Date.now());
     });
 
     test('a stale revision is a conflict that carries the stored trip', async () => {

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { LocationFix } from '../../src/domain/detection/locationFix';
 import type {
   LocationEvent,
@@ -20,7 +21,7 @@ export interface FakeLocation extends LocationService {
 export function createFakeLocation(handleEvent: LocationEventHandler): FakeLocation {
   const location: FakeLocation = {
     request: null,
-    uptimeMs: 86_400_000,
+    uptimeMs: millisecondsInDay,
     rejectsStart: false,
     async startUpdates(request) {
       if (location.rejectsStart) throw new Error(`Cannot start location updates in mode ${request.mode}`);

@@ -12,7 +12,7 @@ import {
   interceptRequests,
   runDuringRequest,
 } from '../../test/networkFaults';
-import { createDevicePair, createEmail, createOnboardedDevice, type SignedInDevice } from '../../test/signedInDevice';
+import { createDevicePair, createEmail, createOnboardedDevice, type SyncTestDevice } from '../../test/signedInDevice';
 import { waitUntil } from '../../test/waitUntil';
 import { createApiClient } from '../api/apiClient';
 import { readDraft, writeDraft } from '../logbook/draftStore';
@@ -31,16 +31,16 @@ beforeAll(async () => {
 afterAll(() => api.stop());
 
 /** A new process on the same device: another `services` object gets another runtime. */
-function relaunch({ services }: Pick<SignedInDevice, 'services'>) {
+function relaunch({ services }: Pick<SyncTestDevice, 'services'>) {
   return getRuntime({ ...services });
 }
 
-function listDatabaseNames({ services }: SignedInDevice): string[] {
+function listDatabaseNames({ services }: SyncTestDevice): string[] {
   return [...services.databases.exportFiles().keys()];
 }
 
 /** Drives 3 km without parking, so that the trip stays open. */
-async function startDrive({ services }: SignedInDevice): Promise<void> {
+async function startDrive({ services }: SyncTestDevice): Promise<void> {
   await deliverFixes(services, generateDriveFixes(createDriveOfLength(3), services.clock.getTime() + 600_000));
 }
 

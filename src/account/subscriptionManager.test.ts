@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { createFakePurchase } from '../../dev/fakes/fakeBilling';
 import { createTestDevice } from '../../test/fixtures';
 import type { Account } from '../api/apiClient';
@@ -5,7 +6,6 @@ import { ApiError } from '../api/apiError';
 import { getEntitlement, storeAccountPlan } from '../logbook/entitlement';
 import { createSubscriptionManager, STORE_TIMEOUT_MS } from './subscriptionManager';
 
-const DAY_MS = 86_400_000;
 const OFFLINE_ERROR = new ApiError('offline', 'POST /me/subscription failed');
 const INVALID_RECEIPT_ERROR = new ApiError('rejected', 'POST returned 400', { status: 400, code: 'invalid_receipt' });
 
@@ -85,7 +85,7 @@ describe('purchaseProduct', () => {
 
   test('activates a purchase that completes after the timeout', async () => {
     const { manager, billing, clock, logbook } = await createSubscriber();
-    const purchase = createFakePurchase('premium_monthly', clock.getTime() + DAY_MS);
+    const purchase = createFakePurchase('premium_monthly', clock.getTime() + millisecondsInDay);
     billing.purchase = () =>
       new Promise((resolve) => setTimeout(() => resolve({ status: 'purchased', purchase }), 2 * STORE_TIMEOUT_MS));
 
@@ -121,7 +121,7 @@ describe('purchaseProduct', () => {
 describe('restorePurchase', () => {
   test("activates the store's subscription", async () => {
     const { manager, billing, clock, logbook } = await createSubscriber();
-    billing.storedPurchase = createFakePurchase('premium_yearly', clock.getTime() + DAY_MS);
+    billing.storedPurchase = createFakePurchase('premium_yearly', clock.getTime() + millisecondsInDay);
 
     await manager.restorePurchase();
 
@@ -152,7 +152,7 @@ describe('redeemOutstandingPurchase', () => {
   test('extends Premium after the store has renewed it', async () => {
     const { manager, billing, clock, logbook } = await createSubscriber();
     await manager.purchaseProduct('premium_monthly');
-    billing.storedPurchase = createFakePurchase('premium_monthly', clock.getTime() + 60 * DAY_MS);
+    billing.storedPurchase = createFakePurchase('premium_monthly', clock.getTime() + 60 * millisecondsInDay);
 
     await manager.redeemOutstandingPurchase();
 

@@ -1,13 +1,26 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { calculateOdometer } from './odometer';
 
-const HOUR_MS = 3_600_000;
-
 function createTrip(hour, gpsKm, odoStart = null, odoEnd = null) {
-  return { id: `trip-${hour}`, startAt: hour * HOUR_MS, endAt: (hour + 0.5) * HOUR_MS, gpsKm, odoStart, odoEnd };
+  return {
+    id: `trip-${hour}`,
+    startAt: hour * millisecondsInHour,
+    endAt: (hour + 0.5) * millisecondsInHour,
+    gpsKm,
+    odoStart,
+    odoEnd,
+  };
 }
 
 function createReading(hour, odometerKm) {
-  return { id: `reading-${hour}`, vehicleId: 'v', odometerKm, readAt: hour * HOUR_MS, deleted: false, updatedAt: 0 };
+  return {
+    id: `reading-${hour}`,
+    vehicleId: 'v',
+    odometerKm,
+    readAt: hour * millisecondsInHour,
+    deleted: false,
+    updatedAt: 0,
+  };
 }
 
 test('a trip starts where the previous one ended', () => {
@@ -52,8 +65,8 @@ test('a reading above the running value is a gap', () => {
       actualKm: 1112,
       differenceKm: 12,
       exceedsTolerance: true,
-      fromTime: 1.5 * HOUR_MS,
-      toTime: 5 * HOUR_MS,
+      fromTime: 1.5 * millisecondsInHour,
+      toTime: 5 * millisecondsInHour,
       source: { type: 'reading', id: 'reading-5' },
     },
   ]);

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times';
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import { getEntitlement, storeAccountPlan } from './entitlement';
@@ -31,7 +32,7 @@ test("the server's count applies while the local database is empty, as after a r
 
 test('Premium holds without a server until the moment that it expires', async () => {
   const { logbook, services } = await createTestDevice();
-  const premiumUntil = services.clock.getTime() + 30 * 86_400_000;
+  const premiumUntil = services.clock.getTime() + 30 * millisecondsInDay;
   storeAccountPlan(logbook, { freeTripsUsed: 25, premiumUntil });
 
   services.clock.setTime(premiumUntil - 1);

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import {
   addOdometerReading,
@@ -9,15 +10,13 @@ import {
 import { fillOdometerGap } from './odometerGaps';
 import { findPlainRecord } from './records';
 
-const HOUR_MS = 3_600_000;
-
 /** Creates a reading of 1,000 km, a trip of 23.8 km an hour later, and advances the clock past it. */
 async function createDeviceWithTrip() {
   const device = await createTestDevice();
   const { logbook, services, vehicle } = device;
   addOdometerReading(logbook, vehicle.id, 1000);
-  const trip = addTrip(logbook, { startAt: services.clock.getTime() + HOUR_MS, gpsKm: 23.8 });
-  services.clock.advanceTime(5 * HOUR_MS);
+  const trip = addTrip(logbook, { startAt: services.clock.getTime() + millisecondsInHour, gpsKm: 23.8 });
+  services.clock.advanceTime(5 * millisecondsInHour);
   return { ...device, trip };
 }
 
@@ -47,7 +46,7 @@ test('deleting a mistyped reading restores the odometer of the vehicle', async (
 
 test('a reading taken on arrival counts the trip that is still being recorded', async () => {
   const { logbook, services, vehicle } = await createDeviceWithTrip();
-  addTrip(logbook, { startAt: services.clock.getTime() - HOUR_MS, gpsKm: 12, status: 'recording' });
+  addTrip(logbook, { startAt: services.clock.getTime() - millisecondsInHour, gpsKm: 12, status: 'recording' });
 
   addOdometerReading(logbook, vehicle.id, 1036);
 
@@ -57,7 +56,11 @@ test('a reading taken on arrival counts the trip that is still being recorded', 
 test('mistyped odometer values of a trip are a gap before that trip', async () => {
   const { logbook, services } = await createDeviceWithTrip();
 
-  const trip = addTrip(logbook, { startAt: services.clock.getTime() - HOUR_MS, odoStart: 1204, odoEnd: 1214 });
+  const trip = addTrip(logbook, {
+    startAt: services.clock.getTime() - millisecondsInHour,
+    odoStart: 1204,
+    odoEnd: 1214,
+  });
 
   expect(findGapBeforeTrip(logbook, trip)).toMatchObject({ expectedKm: 1024, differenceKm: 180 });
 });

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { addTrip, addVehicle, createTestDevice } from '../../test/fixtures';
 import { findFinaliseWarnings } from './finaliseWarnings';
 import { findOverlappingTrips } from './overlaps';
@@ -14,7 +15,7 @@ test('two trips of one vehicle that share time overlap each other', async () => 
 test('a trip within a trip of several days overlaps it', async () => {
   const { logbook } = await createTestDevice();
   const trip = addTrip(logbook);
-  const longTrip = addTrip(logbook, { startAt: trip.startAt - 5 * 86_400_000, endAt: trip.endAt });
+  const longTrip = addTrip(logbook, { startAt: trip.startAt - 5 * millisecondsInDay, endAt: trip.endAt });
 
   expect(findOverlappingTrips(logbook, trip)).toMatchObject([{ id: longTrip.id }]);
 });

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import { listChangeLogEntries } from './changeLog';
 import { getEntitlement } from './entitlement';
@@ -61,7 +62,7 @@ test('odoEnd below odoStart is refused', async () => {
 
 test('updatedAt rises although the clock is set back', async () => {
   const { logbook, trip, services } = await createBusinessTrip('draft');
-  services.clock.advanceTime(-3_600_000);
+  services.clock.advanceTime(-millisecondsInHour);
 
   expect(editTrip(logbook, trip.id, { notes: 'Detour' }).updatedAt).toBe(trip.updatedAt + 1);
 });

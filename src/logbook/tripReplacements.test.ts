@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { addTrip, addVehicle, createTestDevice } from '../../test/fixtures';
@@ -12,7 +13,6 @@ import { markTripReviewed } from './tripCommands';
 import { listMergeOptions, mergeTrips, splitTrip } from './tripReplacements';
 import { findTrip } from './tripStore';
 
-const MINUTE_MS = 60_000;
 const START_AT = Date.parse('2027-01-11T08:00+01:00');
 
 /** Returns the position `km` north of a fixed origin. */
@@ -29,7 +29,7 @@ async function createRecordedTrip(fields = {}) {
 async function createAdjacentTrips(firstFields = {}, secondFields = {}) {
   const { logbook } = await createTestDevice();
   const first = addTrip(logbook, { startAt: START_AT, ...firstFields });
-  const second = addTrip(logbook, { startAt: START_AT + 26 * MINUTE_MS, ...secondFields });
+  const second = addTrip(logbook, { startAt: START_AT + 26 * millisecondsInMinute, ...secondFields });
   return { logbook, first, second };
 }
 
@@ -101,11 +101,11 @@ describe('splitTrip', () => {
     const { logbook, trip } = await createRecordedTrip();
     const waypoints = kmAndMinutes.map(([km, minutes]) => ({
       ...createPosition(km),
-      t: START_AT + minutes * MINUTE_MS,
+      t: START_AT + minutes * millisecondsInMinute,
     }));
     const [first] = splitTrip(logbook, trip.id, 50, waypoints);
 
-    expect((first.endAt - START_AT) / MINUTE_MS).toBeCloseTo(expectedMinutes);
+    expect((first.endAt - START_AT) / millisecondsInMinute).toBeCloseTo(expectedMinutes);
   });
 
   test('the parts keep the status and the change log of the source', async () => {
@@ -238,7 +238,7 @@ describe('mergeTrips', () => {
 
   test.each([
     ['notDraft', {}, { status: 'reviewed', category: 'private' }],
-    ['overlap', {}, { startAt: START_AT + MINUTE_MS }],
+    ['overlap', {}, { startAt: START_AT + millisecondsInMinute }],
     ['mixedOrigin', { origin: 'manual' }, {}],
     ['odometerMismatch', { odoStart: 100, odoEnd: 110 }, { odoStart: 115, odoEnd: 125 }],
     ['odometerMismatch', { odoStart: 100, odoEnd: 110 }, { odoStart: 110 }],

@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { DRIVES } from '../../dev/drives/drives';
 import { replayDrive } from '../../dev/drives/replayDrive';
 import { addCompany, addVehicle } from '../../test/fixtures';
@@ -7,8 +8,6 @@ import { listChangeLogEntries } from '../logbook/changeLog';
 import { getEntitlement } from '../logbook/entitlement';
 import { updatePreferences } from '../logbook/preferences';
 import { deleteTrip, editTrip } from '../logbook/tripCommands';
-
-const MINUTE_MS = 60_000;
 
 describe('a detected drive', () => {
   test('acceptance check 1: 3 km become a draft with addresses and a duration, and use one free trip', async () => {
@@ -83,7 +82,7 @@ describe('a detected drive', () => {
     const startTime = Date.parse('2027-03-28T01:49:00+01:00');
     const { scenario, play, listTrips } = await createRecordingDevice({ startTime });
     await play(scenario.move(20, 60).skip(40).rest(1));
-    const expectedTimes = { startAt: startTime + MINUTE_MS, endAt: startTime + 21 * MINUTE_MS };
+    const expectedTimes = { startAt: startTime + millisecondsInMinute, endAt: startTime + 21 * millisecondsInMinute };
     expect(listTrips()).toMatchObject([{ ...expectedTimes, startUtcOffsetMinutes: 60, endUtcOffsetMinutes: 120 }]);
   });
 

@@ -1,11 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import times from 'lodash/times';
 import { addTrip } from '../../test/fixtures';
 import { createRecordingDevice } from '../../test/recordingDevice';
 import type { PermissionStates } from '../domain/permissions';
 import { storeAccountPlan } from '../logbook/entitlement';
 import { updatePreferences } from '../logbook/preferences';
-
-const HOUR_MS = 3_600_000;
 
 async function createDeviceWithTrips(tripCount: number) {
   const device = await createRecordingDevice();
@@ -40,7 +39,7 @@ describe('free limit', () => {
   test('going Premium during the drive keeps all of it', async () => {
     const { scenario, play, logbook, listTrips } = await createDeviceWithTrips(20);
     await play(scenario.move(3, 50));
-    storeAccountPlan(logbook, { freeTripsUsed: 20, premiumUntil: scenario.time + HOUR_MS });
+    storeAccountPlan(logbook, { freeTripsUsed: 20, premiumUntil: scenario.time + millisecondsInHour });
     await play(scenario.move(2, 50).rest(7));
     expect(listTrips().at(-1)).toMatchObject({ status: 'draft', gpsKm: 5 });
   });
@@ -209,7 +208,7 @@ describe('watchdog', () => {
     const dueAtBefore = getDueAt();
     services.appState.setForeground(false);
     await play(scenario.rest(150, { intervalMs }));
-    return Math.round((getDueAt() - dueAtBefore) / HOUR_MS);
+    return Math.round((getDueAt() - dueAtBefore) / millisecondsInHour);
   }
 
   test('is postponed hourly while fixes arrive', async () => {

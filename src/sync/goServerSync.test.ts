@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import range from 'lodash/range';
 import { Client } from 'pg';
 import { createDriveOfLength } from '../../dev/drives/drives';
@@ -109,7 +110,7 @@ test('a classification survives a PUT that times out and a pull of the older cop
 
 test('the later edit of a device whose clock is an hour behind survives', async () => {
   const { first, second, trip } = await createDevicePair(server.url);
-  second.services.clock.advanceTime(-3_600_000);
+  second.services.clock.advanceTime(-millisecondsInHour);
   editTrip(first.logbook, trip.id, { purpose: 'Earlier' });
   await syncInOrder(first, second);
   editTrip(second.logbook, trip.id, { purpose: 'Later' });

@@ -1,7 +1,7 @@
 import { startFakeApi, type FakeApi } from '../../dev/fakeApi/startFakeApi';
 import { addTrip } from '../../test/fixtures';
 import { dropResponse, interceptNextRequest, recordRequests, runDuringRequest } from '../../test/networkFaults';
-import { createDevicePair, listNotAppliedValues, syncInOrder, type SignedInDevice } from '../../test/signedInDevice';
+import { createDevicePair, listNotAppliedValues, syncInOrder, type SyncTestDevice } from '../../test/signedInDevice';
 import { readSyncedState } from '../../test/syncedState';
 import type { Trip } from '../domain/trip';
 import { writeDraft } from '../logbook/draftStore';
@@ -18,17 +18,17 @@ beforeAll(async () => {
 });
 afterAll(() => api.stop());
 
-function split({ logbook }: SignedInDevice, trip: Trip, firstKm: number) {
+function split({ logbook }: SyncTestDevice, trip: Trip, firstKm: number) {
   return splitTrip(logbook, trip.id, firstKm * 10, []) as [Trip, Trip];
 }
 
-function addNextTrip({ logbook }: SignedInDevice, previousTrip: Trip): Trip {
+function addNextTrip({ logbook }: SyncTestDevice, previousTrip: Trip): Trip {
   const { category, simplifiedRoute, endAt } = previousTrip;
   return addTrip(logbook, { startAt: endAt + 360_000, gpsKm: 5, category, simplifiedRoute });
 }
 
 /** Asserts that both devices have sent everything and hold the same records, and returns the km of their trips. */
-function listConvergedKm(first: SignedInDevice, second: SignedInDevice): number[] {
+function listConvergedKm(first: SyncTestDevice, second: SyncTestDevice): number[] {
   expect([countUnsentChanges(first.logbook), countUnsentChanges(second.logbook)]).toEqual([0, 0]);
   expect(readSyncedState(second.logbook)).toEqual(readSyncedState(first.logbook));
   return readSyncedState(first.logbook).trips.map(({ gpsKm }) => gpsKm);

@@ -7,7 +7,7 @@ import {
   recordRequests,
   runDuringRequest,
 } from '../../test/networkFaults';
-import { createDevicePair, createOnboardedDevice, type SignedInDevice } from '../../test/signedInDevice';
+import { createDevicePair, createOnboardedDevice, type SyncTestDevice } from '../../test/signedInDevice';
 import { waitUntil } from '../../test/waitUntil';
 import { countUnsentChanges } from '../logbook/outbox';
 import { updatePreferences } from '../logbook/preferences';
@@ -16,7 +16,7 @@ import { getBackoffDelayMs } from './backoff';
 import { getTripSyncState } from './syncStatus';
 
 let api: FakeApi;
-const startedDevices: SignedInDevice[] = [];
+const startedDevices: SyncTestDevice[] = [];
 
 beforeAll(async () => {
   api = await startFakeApi();
@@ -32,18 +32,18 @@ function installFakeTimers(): void {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask', 'performance', 'hrtime'] });
 }
 
-function getStatus({ syncEngine }: SignedInDevice) {
+function getStatus({ syncEngine }: SyncTestDevice) {
   return syncEngine.statusStore.getState();
 }
 
-async function startEngine(device: SignedInDevice): Promise<void> {
+async function startEngine(device: SyncTestDevice): Promise<void> {
   startedDevices.push(device);
   device.syncEngine.start();
   await device.syncEngine.requestSync();
 }
 
 /** Replaces the WebSocket with one that never connects, and returns the list of connection attempts. */
-function replaceSocket({ services }: SignedInDevice) {
+function replaceSocket({ services }: SyncTestDevice) {
   return jest.spyOn(services.network, 'openSocket').mockImplementation(() => jest.fn());
 }
 
@@ -66,8 +66,8 @@ describe('a started engine syncs', () => {
   });
 
   test.each([
-    ['on reconnect', ({ services }: SignedInDevice) => services.network.setOnline],
-    ['on foreground', ({ services }: SignedInDevice) => services.appState.setForeground],
+    ['on reconnect', ({ services }: SyncTestDevice) => services.network.setOnline],
+    ['on foreground', ({ services }: SyncTestDevice) => services.appState.setForeground],
   ])('%s', async (_trigger, getSwitch) => {
     const device = await createOnboardedDevice(api.url);
     replaceSocket(device);
@@ -172,8 +172,8 @@ describe('the WebSocket', () => {
   });
 
   test.each([
-    ['in the background', ({ services }: SignedInDevice) => services.appState.setForeground(false)],
-    ['by stop', ({ syncEngine }: SignedInDevice) => syncEngine.stop()],
+    ['in the background', ({ services }: SyncTestDevice) => services.appState.setForeground(false)],
+    ['by stop', ({ syncEngine }: SyncTestDevice) => syncEngine.stop()],
   ])('is closed %s', async (_cause, act) => {
     const device = await createOnboardedDevice(api.url);
     const openSocket = replaceSocket(device);

@@ -1,8 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import * as fc from 'fast-check';
 import range from 'lodash/range';
 import { movePosition } from '../../../dev/drives/drives';
 import { Scenario } from '../../../dev/drives/scenario';
-import { detectTrips, MINUTE_MS, parkAtHome, START_TIME } from '../../../test/detectTrips';
+import { detectTrips, parkAtHome, START_TIME } from '../../../test/detectTrips';
 import { getDistanceMeters } from '../geo';
 import { addFixes, advanceTime } from './detector';
 import type { LocationFix } from './locationFix';
@@ -28,7 +29,7 @@ describe('start', () => {
   });
 
   test('the trip is backdated to the departure', () => {
-    expect(detectTrips(parkAtHome().move(3, 50).fixes)[0]?.startAt).toBe(START_TIME + MINUTE_MS);
+    expect(detectTrips(parkAtHome().move(3, 50).fixes)[0]?.startAt).toBe(START_TIME + millisecondsInMinute);
   });
 
   test('55 s above 15 km/h start no trip', () => {
@@ -122,7 +123,7 @@ describe('end', () => {
 
 describe('faulty fixes', () => {
   test('eight hours of alternating between two points 2 km apart are no trip', () => {
-    const { fixes } = new Scenario(START_TIME).rest(480, { intervalMs: MINUTE_MS, accuracy: 30 });
+    const { fixes } = new Scenario(START_TIME).rest(480, { intervalMs: millisecondsInMinute, accuracy: 30 });
     expectTripKm(
       fixes.map((fix, index) => ({ ...fix, ...movePosition(fix, (index % 2) * 2000) })),
       [],
@@ -176,13 +177,16 @@ describe('faulty fixes', () => {
 
   test('fixes dated 1,024 weeks ago and 24 hours ahead change neither distance nor date', () => {
     const { fixes } = parkAtHome().move(5, 50);
-    const offsetsMs: Record<number, number> = { 30: -1024 * 7 * 1440 * MINUTE_MS, 50: 1440 * MINUTE_MS };
+    const offsetsMs: Record<number, number> = {
+      30: -1024 * 7 * 1440 * millisecondsInMinute,
+      50: 1440 * millisecondsInMinute,
+    };
     const misdatedFixes = fixes.map((fix, index) => ({ ...fix, t: fix.t + (offsetsMs[index] ?? 0) }));
     let state = INITIAL_DETECTOR_STATE;
     misdatedFixes.forEach((fix, index) => (state = addFixes(state, [fix], fixes[index]?.t ?? 0).state));
-    expect(advanceTime(state, START_TIME + 20 * MINUTE_MS).events.at(-1)).toMatchObject({
+    expect(advanceTime(state, START_TIME + 20 * millisecondsInMinute).events.at(-1)).toMatchObject({
       type: 'tripEnded',
-      trip: { startAt: START_TIME + MINUTE_MS, distanceMeters: expect.closeTo(5000, -1) },
+      trip: { startAt: START_TIME + millisecondsInMinute, distanceMeters: expect.closeTo(5000, -1) },
     });
   });
 
@@ -194,12 +198,12 @@ describe('faulty fixes', () => {
   test('detection goes on after the clock was set back', () => {
     const { state } = addFixes(
       INITIAL_DETECTOR_STATE,
-      new Scenario(START_TIME + 120 * MINUTE_MS).rest(5).fixes,
+      new Scenario(START_TIME + 120 * millisecondsInMinute).rest(5).fixes,
       START_TIME,
     );
     const { fixes } = parkAtHome().move(3, 50);
     const finalState = fixes.reduce((previousState, fix) => addFixes(previousState, [fix], fix.t).state, state);
-    expect(finalState.trip?.startAt).toBe(START_TIME + MINUTE_MS);
+    expect(finalState.trip?.startAt).toBe(START_TIME + millisecondsInMinute);
   });
 });
 

@@ -6,17 +6,13 @@ import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { createRecordingDevice } from '../../../test/recordingDevice';
 import { renderApp } from '../../../test/renderApp';
+import { findAndPress } from '../../../test/tripDetailSteps';
 import { getPreferences, updatePreferences } from '../../logbook/preferences';
 
 /** Recording needs no network, and without one no sync attempt updates the screens during a test. */
 function renderOffline(device: { services: FakeServices }): Promise<void> {
   device.services.network.setOnline(false);
   return renderApp(device);
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 test('acceptance check 7: the notification about an unsaved drive opens the paywall at a cold start', async () => {
@@ -33,13 +29,13 @@ test('onboarding asks for the permissions in turn', async () => {
   updatePreferences(device.logbook, { hasSeenPermissions: false });
   device.services.permissions.reset();
   await renderOffline(device);
-  await pressButton('Allow');
+  await findAndPress('Allow');
   expect(screen.getByRole('button', { name: 'Continue without recording' })).toBeOnTheScreen();
-  await pressButton('Allow');
-  await pressButton('Open settings');
-  await pressButton('Allow');
+  await findAndPress('Allow');
+  await findAndPress('Open settings');
+  await findAndPress('Allow');
   expect(screen.getAllByText('Allowed')).toHaveLength(4);
-  await pressButton('Continue');
+  await findAndPress('Continue');
   expect(await screen.findByText('Auto-detect on')).toBeOnTheScreen();
 });
 
@@ -62,34 +58,34 @@ test('opening the app with an expired session restarts the location updates', as
 test('a manual trip shows its live km and is saved by Stop', async () => {
   const device = await createRecordingDevice();
   await renderOffline(device);
-  await pressButton('Start trip');
+  await findAndPress('Start trip');
   expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
   await act(() => device.play(device.scenario.move(1.2, 50)));
   expect(screen.getByText('1.2 km')).toBeOnTheScreen();
   await waitFor(() => expect(screen.getByRole('button', { name: 'Stop trip' })).toBeEnabled());
-  await pressButton('Stop trip');
+  await findAndPress('Stop trip');
   expect(screen.getByText('Trip saved: 1.2 km')).toBeOnTheScreen();
 });
 
 test('stopping a manual trip under the minimum length says so', async () => {
   await renderOffline(await createTestDevice());
-  await pressButton('Start trip');
+  await findAndPress('Start trip');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Stop trip' })).toBeEnabled());
-  await pressButton('Stop trip');
+  await findAndPress('Stop trip');
   expect(screen.getByText('Not saved: the trip was shorter than your minimum of 0.5 km.')).toBeOnTheScreen();
 });
 
 test('a double tap on Start does not stop the trip again', async () => {
   await renderOffline(await createTestDevice());
-  await pressButton('Start trip');
-  await pressButton('Stop trip');
+  await findAndPress('Start trip');
+  await findAndPress('Stop trip');
   expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
 });
 
 test('switching auto-detect off stops the location updates', async () => {
   const device = await createTestDevice();
   await renderOffline(device);
-  await pressButton(/^Auto-detect on/);
+  await findAndPress(/^Auto-detect on/);
   await act(async () => fireEvent.press(screen.getByRole('switch', { name: /^Auto-detect trips/ })));
   expect(getPreferences(device.logbook).autoDetect).toBe(false);
   expect(device.services.location.request).toBeNull();

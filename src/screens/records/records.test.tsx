@@ -1,24 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addTrip, addVehicle, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { findAndPress, typeText } from '../../../test/tripDetailSteps';
 import { findTripDefaults } from '../../logbook/preferences';
 import { listPlainRecords } from '../../logbook/records';
 
 type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
-async function pressControl(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-function typeText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function openSettingsRows(device: TestDevice, ...rowNames: (string | RegExp)[]) {
   await renderApp(device);
-  await pressControl('Settings', 'tab');
-  for (const name of rowNames) await pressControl(name);
+  await findAndPress('Settings', 'tab');
+  for (const name of rowNames) await findAndPress(name);
 }
 
 describe('Setup', () => {
@@ -31,7 +23,7 @@ describe('Setup', () => {
   test('cannot be finished with empty fields', async () => {
     await openSetup();
 
-    await pressControl('Finish setup');
+    await findAndPress('Finish setup');
 
     expect(screen.getAllByText('Fill in this field.')).toHaveLength(4);
   });
@@ -43,7 +35,7 @@ describe('Setup', () => {
     typeText('Odometer', '48.809');
     typeText('Company name', 'Brandt Design');
 
-    await pressControl('Finish setup');
+    await findAndPress('Finish setup');
 
     expect(await screen.findByRole('tab', { name: 'Trips' })).toBeSelected();
   });
@@ -55,7 +47,7 @@ describe('the vehicle form', () => {
     await openSettingsRows(device, /^Vehicles/, /^VW Golf/, /^Business asset since/);
     await act(async () => device.services.dateTimePicker.pickValue('2026-07-01'));
 
-    await pressControl('Save');
+    await findAndPress('Save');
 
     expect(await screen.findByText('Business asset since 1 Jul 2026')).toBeOnTheScreen();
   });
@@ -64,8 +56,8 @@ describe('the vehicle form', () => {
     await openSettingsRows(await createTestDevice(), /^Vehicles/, 'Add vehicle');
     typeText('Vehicle name', 'Fiat 500');
 
-    await pressControl('Back');
-    await pressControl('Keep editing');
+    await findAndPress('Back');
+    await findAndPress('Keep editing');
 
     expect(screen.getByLabelText('Vehicle name')).toHaveDisplayValue('Fiat 500');
   });
@@ -77,7 +69,7 @@ describe('the vehicle form', () => {
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     device.logbook.database.executeScript('PRAGMA query_only = ON');
 
-    await pressControl('Save');
+    await findAndPress('Save');
 
     expect(screen.getByTestId('toast')).toHaveTextContent(/could not be saved/);
     expect(screen.getByLabelText('Vehicle name')).toHaveDisplayValue('Golf');
@@ -97,7 +89,7 @@ describe('the vehicle form', () => {
     addVehicle(device.logbook, { name: 'Fiat 500' });
     await openSettingsRows(device, /^Vehicles/, /^Fiat 500/, /^Archive/);
 
-    await pressControl('Undo');
+    await findAndPress('Undo');
 
     expect(listPlainRecords(device.logbook, 'vehicles')).toMatchObject([{ archived: false }, { archived: false }]);
   });
@@ -107,7 +99,7 @@ describe('the company form', () => {
   test('switches the usual accounts with the chart', async () => {
     await openSettingsRows(await createTestDevice(), /^Companies/, /^Brandt Design/);
 
-    await pressControl('SKR03', 'radio');
+    await findAndPress('SKR03', 'radio');
 
     expect(screen.getByLabelText('Contra account')).toHaveDisplayValue('1890');
   });
@@ -117,8 +109,8 @@ describe('the company form', () => {
     await openSettingsRows(device, /^Companies/, /^Brandt Design/);
     typeText('Contra account', '');
 
-    await pressControl('SKR03', 'radio');
-    await pressControl('Save');
+    await findAndPress('SKR03', 'radio');
+    await findAndPress('Save');
 
     expect(listPlainRecords(device.logbook, 'companies')).toMatchObject([{ chart: 'SKR03', contraAccount: '' }]);
   });

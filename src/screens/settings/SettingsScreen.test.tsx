@@ -1,12 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/tripDetailSteps';
 import { billing as productionBilling } from '../../adapters/billing';
 import { listRateHistory } from '../../logbook/rateCommands';
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
 
 async function openSettings() {
   const device = await createTestDevice();

@@ -1,29 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
+import { listAllTrips } from '../../../dev/drives/recordFixes';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
+import { saveHome } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME } from '../../../test/routeFixtures';
 import { openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
-import { selectRecords } from '../../db/table';
-import { tripsTable } from '../../db/tables';
 import { encodeRoute } from '../../domain/route';
-import { savePlainRecord } from '../../logbook/records';
-
-function listTrips(logbook) {
-  return selectRecords(logbook.database, tripsTable, 'ORDER BY start_at');
-}
 
 async function renderTrips(...tripFields) {
   const device = await createTestDevice();
   tripFields.forEach((fields) => addTrip(device.logbook, fields));
-  savePlainRecord(device.logbook, 'savedLocations', {
-    ...HOME,
-    id: device.logbook.createId(),
-    name: 'Home',
-    kind: 'home',
-    radiusMeters: 150,
-    deleted: false,
-  });
+  saveHome(device.logbook);
   await renderApp(device);
   return device;
 }
@@ -46,7 +34,7 @@ test('Split shows both parts and stores them at the chosen point', async () => {
   expect(screen.getByText('4.4 km')).toBeOnTheScreen();
 
   pressButton('Split into two trips');
-  expect(listTrips(logbook)).toMatchObject([{ gpsKm: 5.6 }, { gpsKm: 4.4 }]);
+  expect(listAllTrips(logbook)).toMatchObject([{ gpsKm: 5.6 }, { gpsKm: 4.4 }]);
 });
 
 test('Split waits for a half-typed partner name', async () => {
@@ -85,7 +73,7 @@ test('a past trip is added with its return trip', async () => {
   pressButton('Add both trips');
 
   expect(await screen.findByText('Both trips added as drafts')).toBeOnTheScreen();
-  expect(listTrips(logbook).slice(1)).toMatchObject([
+  expect(listAllTrips(logbook).slice(1)).toMatchObject([
     { origin: 'manual', gpsKm: 18.6, startAddress: HOME.address, startLat: HOME.lat },
     { origin: 'manual', gpsKm: 18.6, endAddress: HOME.address, endLat: HOME.lat },
   ]);
@@ -99,7 +87,7 @@ test('an arrival in the future is refused beside its field', async () => {
   pressButton('Add trip');
 
   expect(await screen.findByText('The trip must already be over.')).toBeOnTheScreen();
-  expect(listTrips(logbook)).toHaveLength(1);
+  expect(listAllTrips(logbook)).toHaveLength(1);
 });
 
 test('a return trip beyond the free limit opens the paywall and keeps the form', async () => {
@@ -111,7 +99,7 @@ test('a return trip beyond the free limit opens the paywall and keeps the form',
   pressButton('Back');
 
   expect(screen.getByLabelText('End address')).toHaveDisplayValue('Markt 3, Warendorf');
-  expect(listTrips(logbook)).toHaveLength(19);
+  expect(listAllTrips(logbook)).toHaveLength(19);
 });
 
 test('leaving a filled form asks first', async () => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 import { addCompany, addTrip, addVehicle, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { addClientVisit, saveHome } from '../../../test/reviewFixtures';
@@ -60,7 +61,7 @@ test('the countdown advances when the app returns on a later day', async () => {
   await renderApp(device);
 
   await act(async () => device.services.appState.setForeground(false));
-  device.services.clock.advanceTime(7 * 86_400_000);
+  device.services.clock.advanceTime(7 * millisecondsInDay);
   await act(async () => device.services.appState.setForeground(true));
 
   expect(screen.getByText('Oldest is due today')).toBeOnTheScreen();
