@@ -5,7 +5,7 @@ const POLL_INTERVAL_MS = 50;
 const MAX_POLL_COUNT = 300;
 
 /** Returns the newest code that a dev server has "mailed" to `email`, or undefined if there is none yet. */
-export async function findSignInCode(apiUrl: string, email: string): Promise<string | undefined> {
+async function findSignInCode(apiUrl: string, email: string): Promise<string | undefined> {
   const { data } = await axios.get<{ code?: string }>(`${apiUrl}/dev/sign-in-code`, {
     params: { email },
     validateStatus: (status) => status === 200 || status === 404,

@@ -5,7 +5,7 @@ import type { FakeNetwork, RequestInterceptor } from '../dev/fakes/fakeNetwork';
 type Device = { services: { network: FakeNetwork } };
 
 /** Returns, for example, `PUT /trips/ID`. */
-export function describeRequest({ method, url }: InternalAxiosRequestConfig): string {
+function describeRequest({ method, url }: InternalAxiosRequestConfig): string {
   return `${method?.toUpperCase()} ${url}`;
 }
 

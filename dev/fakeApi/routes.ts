@@ -12,7 +12,7 @@ import { appendEntries, getAccount, getPage, listRecords, putPlainRecord, type U
 
 const pageQuerySchema = z.object({ since: z.coerce.number().default(0), limit: z.coerce.number().default(500) });
 
-export function readBearerToken(request: Pick<Request, 'headers'>): string {
+function readBearerToken(request: Pick<Request, 'headers'>): string {
   return request.headers.authorization?.replace(/^Bearer /, '') ?? '';
 }
 

@@ -24,8 +24,6 @@ interface FakeApiOptions {
 
 export interface FakeApi {
   url: string;
-  /** Returns the unused code of the address's newest request. */
-  getSignInCode(email: string): string;
   /** Makes every token answer 401, as after 90 days without use. */
   expireSessions(): void;
   stop(): Promise<void>;
@@ -87,7 +85,6 @@ export async function startFakeApi(options: FakeApiOptions = {}): Promise<FakeAp
   await once(server.listen(port, host), 'listening');
   return {
     url: `http://${host}:${(server.address() as AddressInfo).port}`,
-    getSignInCode: sessions.getCode,
     expireSessions() {
       sessions.revokeAllSessions();
       sockets.announceRevisions();

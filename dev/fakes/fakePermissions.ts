@@ -4,15 +4,13 @@ import type { PermissionService } from '../../src/services/permissions';
 
 export interface FakePermissions extends PermissionService {
   states: PermissionStates;
-  /** What the simulated user does in a system dialog or in the system settings. */
-  userAllows: boolean;
   /** The app notices the change at its next `recorder.refresh()`, as it does on a phone. */
   setStates(states: Partial<PermissionStates>): void;
   /** Returns to the states of a new installation. */
   reset(): void;
 }
 
-/** Starts with everything granted. */
+/** Starts with everything granted. The simulated user allows each request. */
 export function createFakePermissions(platform: DeviceInfo['platform']): FakePermissions {
   const isAndroid = platform === 'android';
   const permissions: FakePermissions = {
@@ -23,7 +21,6 @@ export function createFakePermissions(platform: DeviceInfo['platform']): FakePer
       batteryExemption: isAndroid ? 'granted' : 'notApplicable',
       notifications: 'granted',
     },
-    userAllows: true,
     setStates(states) {
       permissions.states = { ...permissions.states, ...states };
     },
@@ -37,10 +34,9 @@ export function createFakePermissions(platform: DeviceInfo['platform']): FakePer
     getStates: async () => permissions.states,
     async request(name) {
       if (permissions.states[name] !== 'undetermined') return;
-      permissions.setStates({ [name]: permissions.userAllows ? 'granted' : 'denied' });
+      permissions.setStates({ [name]: 'granted' });
     },
     async openSettings(setting) {
-      if (!permissions.userAllows) return;
       permissions.setStates(setting === 'locationSwitch' ? { isLocationEnabled: true } : { [setting]: 'granted' });
     },
   };

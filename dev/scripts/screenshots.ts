@@ -8,7 +8,7 @@ if (!outputDirectory) {
   process.exit(2);
 }
 
-// Each `checkScreen` call of the end-to-end tests saves its pictures when SCREENSHOT_DIRECTORY is set.
+// Each `checkScreen` call of the end-to-end tests saves its screenshots when SCREENSHOT_DIRECTORY is set.
 const { status } = spawnSync('npx', ['playwright', 'test', ...playwrightArguments], {
   cwd: PROJECT_DIRECTORY,
   env: { ...process.env, SCREENSHOT_DIRECTORY: path.resolve(process.env.INIT_CWD ?? '.', outputDirectory) },

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
-/** Time for a transition or a re-layout to end before a picture is taken. */
+/** Time for a transition or a re-layout to end before a screenshot is taken. */
 const SETTLE_DURATION_MS = 400;
 
 const SCREENSHOT_VARIANTS = [

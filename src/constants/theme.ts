@@ -128,7 +128,7 @@ export const SHADOWS = {
   floating: { boxShadow: '0 8px 20px rgba(15, 23, 42, 0.22)' },
 } satisfies Record<string, ViewStyle>;
 
-export const SCREEN_PADDING = 16;
+const SCREEN_PADDING = 16;
 export const MAX_CONTENT_WIDTH = 600;
 /** Below this window width, controls omit decorative icons. */
 export const NARROW_WINDOW_WIDTH = 360;

@@ -1,5 +1,5 @@
 /** In the order in which the app asks for them. */
-export const PERMISSION_NAMES = ['preciseLocation', 'backgroundLocation', 'batteryExemption', 'notifications'] as const;
+const PERMISSION_NAMES = ['preciseLocation', 'backgroundLocation', 'batteryExemption', 'notifications'] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 

@@ -3,7 +3,7 @@ import { INITIAL_RATE_PERIOD_ID, type LocalDate, type RatePeriod } from './recor
 
 export type Rates = Pick<RatePeriod, 'rateBusinessCentPerKm' | 'rateCommuteCentPerKm'>;
 
-export const DEFAULT_RATES: Rates = { rateBusinessCentPerKm: 30, rateCommuteCentPerKm: 30 };
+const DEFAULT_RATES: Rates = { rateBusinessCentPerKm: 30, rateCommuteCentPerKm: 30 };
 
 export interface RateChange extends Rates {
   validFrom: LocalDate;

@@ -6,7 +6,7 @@ import range from 'lodash/range';
 import simplify from 'simplify-js';
 import { EARTH_RADIUS_METERS, getDistanceMeters, RADIANS_PER_DEGREE, type Position } from './geo';
 
-export const ROUTE_TOLERANCE_METERS = 25;
+const ROUTE_TOLERANCE_METERS = 25;
 
 const METERS_PER_DEGREE = EARTH_RADIUS_METERS * RADIANS_PER_DEGREE;
 

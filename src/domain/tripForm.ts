@@ -41,7 +41,7 @@ export const ODOMETER_RULE: NumberInputRule = { maxDecimals: 0, maxValue: LIMITS
 const odometerSchema = createNumberSchema(ODOMETER_RULE);
 
 /** Converts typed values into trip values. The message of each issue is a `TripFormError`. */
-export const tripFormSchema = tripFormValuesSchema.extend({
+const tripFormSchema = tripFormValuesSchema.extend({
   startAddress: shortTextSchema,
   endAddress: shortTextSchema,
   purpose: shortTextSchema,

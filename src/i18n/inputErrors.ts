@@ -11,7 +11,7 @@ export function translateNumberInputError(t: TFunction, error: NumberInputError,
   return t('common.input.tooManyDecimals', { count: rule.maxDecimals });
 }
 
-/** Returns a sentence that names the field, so that it suits both a toast and the place beside the field. */
+/** Returns a sentence that names the field, so that it suits both a toast and the field's error text. */
 export function translateTripViolation(t: TFunction, { field, code }: TripViolation): string {
   const fieldName = t(`common.tripField.${field}`);
   switch (code) {

@@ -11,5 +11,5 @@ export interface RouteMapProps {
   isDark: boolean;
 }
 
-/** The platform's map as a picture that fills its parent and takes no gestures. */
+/** The platform's map as a static image that fills its parent and takes no gestures. */
 export type RouteMap = ComponentType<RouteMapProps>;

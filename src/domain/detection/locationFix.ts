@@ -18,7 +18,7 @@ export type LocationFix = z.infer<typeof locationFixSchema>;
 /** A fix that is kept as part of a trip. It never leaves the device. */
 export type Waypoint = LocationFix;
 
-export const MAX_WAYPOINT_ACCURACY_METERS = 50;
+const MAX_WAYPOINT_ACCURACY_METERS = 50;
 /** The accuracy from which a fix says nothing about movement. Approximate location is in this range. */
 export const UNUSABLE_ACCURACY_METERS = 1000;
 const ASSUMED_ACCURACY_METERS = 15;

@@ -28,7 +28,7 @@ export function getContentWidthPt(orientation: PageOrientation): number {
 }
 
 /** Distributes the blocks of `section` over pages of `pageHeightPt`. */
-export function paginateSection(section: Section, pageHeightPt: number): Block[][] {
+function paginateSection(section: Section, pageHeightPt: number): Block[][] {
   let page: Block[] = [];
   let freeHeightPt = pageHeightPt;
   const pages = [page];

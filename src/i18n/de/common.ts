@@ -5,7 +5,6 @@ export const common: typeof english = {
   status: { recording: 'Aufzeichnung', draft: 'Entwurf', reviewed: 'Geprüft', finalised: 'Abgeschlossen' },
   tabs: { Trips: 'Fahrten', Overview: 'Übersicht', Exports: 'Exporte', Settings: 'Einstellungen' },
   actions: {
-    add: 'Hinzufügen',
     back: 'Zurück',
     cancel: 'Abbrechen',
     clearField: '{{label}} leeren',
@@ -15,7 +14,6 @@ export const common: typeof english = {
     delete: 'Löschen',
     dismiss: 'Ausblenden',
     done: 'Fertig',
-    edit: 'Bearbeiten',
     retry: 'Erneut versuchen',
     save: 'Speichern',
     undo: 'Rückgängig',

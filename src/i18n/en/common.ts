@@ -3,7 +3,6 @@ export const common = {
   status: { recording: 'Recording', draft: 'Draft', reviewed: 'Reviewed', finalised: 'Finalised' },
   tabs: { Trips: 'Trips', Overview: 'Overview', Exports: 'Exports', Settings: 'Settings' },
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clearField: 'Clear {{label}}',
@@ -13,7 +12,6 @@ export const common = {
     delete: 'Delete',
     dismiss: 'Dismiss',
     done: 'Done',
-    edit: 'Edit',
     retry: 'Try again',
     save: 'Save',
     undo: 'Undo',
