@@ -49,35 +49,44 @@ export async function startGoServer(): Promise<GoServer> {
   const env = readEnvironment();
   const binaryDirectory = mkdtempSync(path.join(tmpdir(), 'wegbuch-server-'));
   const buildArguments = ['-C', path.join(PROJECT_DIRECTORY, 'server'), 'build', '-o', binaryDirectory];
-  await promisify(execFile)('go', [...buildArguments, './dev', './dev/tempdb'], { env });
+  let databaseProcess: ChildProcessWithoutNullStreams | undefined;
+  let serverProcess: ChildProcessWithoutNullStreams | undefined;
 
-  const databaseProcess = spawn(path.join(binaryDirectory, 'tempdb'), { env });
-  const databaseUrl = await waitForOutput(databaseProcess, /^postgres.*/);
-  let serverProcess: ChildProcessWithoutNullStreams;
-
-  function launchServer(port: string): Promise<string> {
+  function launchServer(databaseUrl: string, port: string): Promise<string> {
     const settings = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: port, REDIS_URL: '' };
     serverProcess = spawn(path.join(binaryDirectory, 'dev'), { env: { ...env, ...settings } });
     return waitForOutput(serverProcess, /http:\/\/\S+/);
   }
 
   async function kill(): Promise<void> {
-    if (serverProcess.kill('SIGKILL')) await once(serverProcess, 'close');
+    if (serverProcess?.kill('SIGKILL')) await once(serverProcess, 'close');
   }
 
-  const url = await launchServer('0');
-  return {
-    url,
-    databaseUrl,
-    kill,
-    async restart() {
-      await launchServer(new URL(url).port);
-    },
-    async stop() {
-      await kill();
+  async function stop(): Promise<void> {
+    await kill();
+    if (databaseProcess?.exitCode === null) {
       databaseProcess.stdin.end();
       await once(databaseProcess, 'close');
-      rmSync(binaryDirectory, { recursive: true });
-    },
-  };
+    }
+    rmSync(binaryDirectory, { recursive: true });
+  }
+
+  try {
+    await promisify(execFile)('go', [...buildArguments, './dev', './dev/tempdb'], { env });
+    databaseProcess = spawn(path.join(binaryDirectory, 'tempdb'), { env });
+    const databaseUrl = await waitForOutput(databaseProcess, /^postgres.*/);
+    const url = await launchServer(databaseUrl, '0');
+    return {
+      url,
+      databaseUrl,
+      kill,
+      async restart() {
+        await launchServer(databaseUrl, new URL(url).port);
+      },
+      stop,
+    };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }
