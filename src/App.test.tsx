@@ -10,6 +10,8 @@ test('a user who has finished onboarding starts on Trips', async () => {
 });
 
 describe('if a database fails to open', () => {
+  afterEach(() => jest.restoreAllMocks());
+
   async function renderWithFailingDatabase() {
     const services = await createNodeServices({ device: { languageCode: 'de' } });
     const openDatabase = jest.spyOn(services.databases, 'openDatabase').mockImplementation(() => {

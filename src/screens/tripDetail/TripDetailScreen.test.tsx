@@ -225,7 +225,7 @@ describe('typed text', () => {
     typeText('Purpose', 'Kickoff');
     expect(readDraft(logbook, trip.id)).toEqual({ purpose: 'Kickoff' });
 
-    act(() => services.appState.setForeground(false));
+    await act(async () => services.appState.setForeground(false));
     expect(getStoredTrip().purpose).toBe('Kickoff');
   });
 

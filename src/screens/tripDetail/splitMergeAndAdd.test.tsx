@@ -5,7 +5,7 @@ import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { saveHome } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME } from '../../../test/routeFixtures';
-import { openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
+import { findAndPress, openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
 import { encodeRoute } from '../../domain/route';
 
 async function renderTrips(...tripFields) {
@@ -33,7 +33,7 @@ test('Split shows both parts and stores them at the chosen point', async () => {
   expect(screen.getByText('5.6 km')).toBeOnTheScreen();
   expect(screen.getByText('4.4 km')).toBeOnTheScreen();
 
-  pressButton('Split into two trips');
+  await findAndPress('Split into two trips');
   expect(listAllTrips(logbook)).toMatchObject([{ gpsKm: 5.6 }, { gpsKm: 4.4 }]);
 });
 
