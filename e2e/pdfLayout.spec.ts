@@ -16,7 +16,7 @@ function fillText(pattern: string, maxLength: number = LIMITS.shortTextLength): 
 }
 
 /** Fills every field to its limit, and adds each kind of row. */
-async function createDemandingDevice() {
+async function createDeviceWithLongTexts() {
   const device = await createTestDevice();
   const { logbook, company } = device;
   const postalAddress = fillText(`${PROSE}\n`, LIMITS.postalAddressLength);
@@ -51,7 +51,7 @@ function listOverflowingLines(): string[] {
 
 for (const format of ['logbook', 'receipt'] as const) {
   test(`the ${format} PDF fits the longest texts into its cells and pages`, async ({ page }) => {
-    const html = await exportText(await createDemandingDevice(), { format });
+    const html = await exportText(await createDeviceWithLongTexts(), { format });
     const outputDirectory = process.env.SCREENSHOT_DIRECTORY;
     await page.setContent(html);
 

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { editTrip } from '../src/logbook/tripCommands';
 import { getTrip } from '../src/logbook/tripStore';
@@ -8,22 +7,19 @@ import { expect, test } from './fixtures';
 const TRIP_FIELDS = { id: randomUUID(), category: 'business' } as const;
 const TRIP_ROW_NAME = /to Hafenweg/;
 
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
 test('acceptance check 6: text typed before flight mode is kept, with a sync error until the phone is online', async ({
   app,
-  page,
 }) => {
   const otherDevice = await app.openWithRecords(({ logbook }) => addTrip(logbook, TRIP_FIELDS));
   await app.pressButton(TRIP_ROW_NAME);
-  await getField(page, 'Purpose').fill('Workshop');
+  await app.getField('Purpose').fill('Workshop');
   await app.setOnline(false);
   await app.pressButton(/^Back$/);
   await expect(app.getText('Sync error')).toBeVisible();
   await app.checkScreen('sync-error-list');
 
   await app.pressButton(TRIP_ROW_NAME);
-  await expect(getField(page, 'Purpose')).toHaveValue('Workshop');
+  await expect(app.getField('Purpose')).toHaveValue('Workshop');
   await expect(app.getText('Sync error')).toBeVisible();
   await app.checkScreen('sync-error-detail');
 
@@ -36,36 +32,36 @@ test('acceptance check 6: text typed before flight mode is kept, with a sync err
 test('a 401 leads to sign-in, after which the typed text is still there', async ({ app, page }) => {
   await app.openWithRecords(({ logbook }) => addTrip(logbook, TRIP_FIELDS));
   await app.pressButton(TRIP_ROW_NAME);
-  await getField(page, 'Purpose').fill('Workshop');
-  await getField(page, 'Business partner').fill('Half-typed na');
+  await app.getField('Purpose').fill('Workshop');
+  await app.getField('Business partner').fill('Half-typed na');
   await page.evaluate(() => window.wegbuch.runtime.getWorkspace()?.api.revokeSession());
 
   await expect(app.getText('Please sign in again')).toBeVisible();
   await app.checkScreen('sync-session-expired');
   await app.pressButton('Send code');
-  await expect(getField(page, 'Sign-in code')).toBeVisible();
-  await getField(page, 'Sign-in code').fill(await app.waitForSignInCode());
+  await expect(app.getField('Sign-in code')).toBeVisible();
+  await app.getField('Sign-in code').fill(await app.waitForSignInCode());
 
   await app.pressButton(TRIP_ROW_NAME);
-  await expect(getField(page, 'Purpose')).toHaveValue('Workshop');
-  await expect(getField(page, 'Business partner')).toHaveValue('Half-typed na');
+  await expect(app.getField('Purpose')).toHaveValue('Workshop');
+  await expect(app.getField('Business partner')).toHaveValue('Half-typed na');
 });
 
-test("an open trip shows a second phone's change without any action", async ({ app, page }) => {
+test("an open trip shows a second phone's change without any action", async ({ app }) => {
   const { logbook, workspace } = await app.openWithRecords((device) => addTrip(device.logbook, TRIP_FIELDS));
   await app.pressButton(TRIP_ROW_NAME);
-  await expect(getField(page, 'Purpose')).toHaveValue('');
+  await expect(app.getField('Purpose')).toHaveValue('');
 
   editTrip(logbook, TRIP_FIELDS.id, { purpose: 'From the other phone' });
   await workspace.syncEngine.syncNow();
 
-  await expect(getField(page, 'Purpose')).toHaveValue('From the other phone');
+  await expect(app.getField('Purpose')).toHaveValue('From the other phone');
 });
 
 test('deleting the account on a second phone signs this one out of an open form', async ({ app, page }) => {
   const { runtime } = await app.openWithRecords(({ logbook }) => addTrip(logbook, TRIP_FIELDS));
   await app.pressButton(TRIP_ROW_NAME);
-  await getField(page, 'Purpose').fill('Workshop');
+  await app.getField('Purpose').fill('Workshop');
 
   await runtime.account.deleteAccount();
 

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { encodeRoute } from '../src/domain/route';
 import { findOrCreatePartner } from '../src/logbook/partners';
 import { savePlainRecord } from '../src/logbook/records';
@@ -20,8 +19,6 @@ const RECORDED_TRIP = {
   ]),
 };
 
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-
 test('a draft is completed, reviewed, corrected and finalised, and its change log shows each step', async ({
   app,
   page,
@@ -41,19 +38,19 @@ test('a draft is completed, reviewed, corrected and finalised, and its change lo
   await expect(app.getText('A business trip needs a purpose.')).toBeInViewport();
   await app.checkScreen('trip-detail-invalid');
 
-  await getField(page, 'Purpose').fill('Workshop');
-  await getField(page, 'Business partner').fill('Kra');
+  await app.getField('Purpose').fill('Workshop');
+  await app.getField('Business partner').fill('Kra');
   await app.checkScreen('trip-detail-partner-suggestions');
   await app.pressButton('Kranich Design GmbH');
   await app.pressButton(/^Use 48,809/);
   await app.pressButton('Mark reviewed');
-  await getField(page, 'Purpose').fill('Kickoff workshop');
+  await app.getField('Purpose').fill('Kickoff workshop');
   await app.pressButton(/^Finalise$/);
   await app.checkScreen('trip-detail-finalise-dialog');
   await app.pressButton('Finalise trip');
   await app.checkScreen('trip-detail-finalised');
 
-  await getField(page, 'New note').fill('Parking fee of €6 paid in cash');
+  await app.getField('New note').fill('Parking fee of €6 paid in cash');
   await app.pressButton('Add note');
   await page.getByRole('button', { name: 'Change log' }).scrollIntoViewIfNeeded();
   await app.checkScreen('trip-detail-appended-note');
@@ -70,19 +67,19 @@ test('typed text survives the end of the process, and warnings show beside their
     addTrip(logbook, buildRoute(OFFICE, HOME, '01-11T09:10'));
   });
   await app.pressButton(/^09:00 –/);
-  await getField(page, 'Business partner').fill('Nordl');
+  await app.getField('Business partner').fill('Nordl');
   await app.restart();
   await app.pressButton(/^09:00 –/);
-  await expect(getField(page, 'Business partner')).toHaveValue('Nordl');
+  await expect(app.getField('Business partner')).toHaveValue('Nordl');
 
   await app.setOnline(false);
   await page.getByRole('radio', { name: 'Business' }).click();
   await expect(app.getText('It syncs when you are back online')).toBeVisible();
   await expect(app.getText('Overlaps this vehicle’s trip from 09:10 to 09:30.')).toBeVisible();
   await app.checkScreen('trip-detail-notices');
-  await getField(page, 'Odometer start').fill('48.809');
-  await getField(page, 'Odometer end').fill('48.830');
-  await getField(page, 'Notes').click();
+  await app.getField('Odometer start').fill('48.809');
+  await app.getField('Odometer end').fill('48.830');
+  await app.getField('Notes').click();
   await expect(app.getText('differ by more than 20')).toBeVisible();
   await app.checkScreen('trip-detail-odometer-warning');
   await app.pressButton(/^Addresses/);
@@ -111,7 +108,7 @@ test('a trip is split by dragging and merged again', async ({ app, page }) => {
   await app.checkScreen('trip-detail-delete-dialog');
 });
 
-test('an open trip follows what another device does to it', async ({ app, page }) => {
+test('an open trip follows what another device does to it', async ({ app }) => {
   const reviewedTripId = crypto.randomUUID();
   const draftId = crypto.randomUUID();
   const { logbook, workspace } = await app.openWithRecords((device) => {
@@ -119,7 +116,7 @@ test('an open trip follows what another device does to it', async ({ app, page }
     addTrip(device.logbook, { ...buildRoute(CLIENT, HOME, '01-11T10:00'), id: draftId });
   });
   await app.pressButton(/^10:00 –/);
-  await getField(page, 'Purpose').fill('Way back from the workshop');
+  await app.getField('Purpose').fill('Way back from the workshop');
   deleteTrip(logbook, draftId);
   await workspace.syncEngine.syncNow();
   await expect(app.getText('Way back from the workshop')).toBeVisible();
@@ -127,10 +124,10 @@ test('an open trip follows what another device does to it', async ({ app, page }
 
   await app.pressButton('Show trips');
   await app.pressButton(/^09:00 –/);
-  await getField(page, 'Purpose').fill('Office day');
+  await app.getField('Purpose').fill('Office day');
   finaliseTrip(logbook, reviewedTripId);
   await workspace.syncEngine.syncNow();
-  await expect(getField(page, 'Purpose')).not.toBeEditable();
+  await expect(app.getField('Purpose')).not.toBeEditable();
   await app.pressButton('Change log');
   await expect(app.getText('Not applied')).toHaveCount(1);
   await app.checkScreen('change-log-not-applied');
@@ -163,10 +160,10 @@ test('a past trip is added by hand with its return trip', async ({ app, page }) 
   await expect(app.getText('End address is missing.')).toBeInViewport();
   await app.checkScreen('add-trip-invalid');
 
-  await getField(page, 'End address').fill('Markt 3, 48231 Warendorf');
-  await getField(page, 'Distance, one way').fill('18,6');
+  await app.getField('End address').fill('Markt 3, 48231 Warendorf');
+  await app.getField('Distance, one way').fill('18,6');
   await page.getByRole('switch', { name: 'Return trip' }).click();
-  await getField(page, 'Purpose').fill('Photo shoot');
+  await app.getField('Purpose').fill('Photo shoot');
   await app.checkScreen('add-trip-return');
   await app.pressButton('Add both trips');
   await expect(page.getByTestId('trip-row')).toHaveCount(3);
@@ -184,7 +181,7 @@ test('a suggestion is accepted, and a failed save keeps the form', async ({ app,
   await app.pressButton(/^09:00 –/);
   await app.checkScreen('trip-detail-suggestion');
   await app.pressButton(/^Accept/);
-  await expect(getField(page, 'Purpose')).toHaveValue('Jour fixe');
+  await expect(app.getField('Purpose')).toHaveValue('Jour fixe');
 
   await page.evaluate(() =>
     window.wegbuch.runtime
@@ -193,7 +190,7 @@ test('a suggestion is accepted, and a failed save keeps the form', async ({ app,
         "CREATE TRIGGER fail_autosave BEFORE INSERT ON drafts BEGIN SELECT RAISE(FAIL, 'disk is full'); END",
       ),
   );
-  await getField(page, 'Purpose').fill('Jour fixe and photo shoot');
+  await app.getField('Purpose').fill('Jour fixe and photo shoot');
   await expect(page.getByTestId('toast')).toContainText('It is still in the form');
   await app.checkScreen('trip-detail-save-failed');
 });

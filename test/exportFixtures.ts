@@ -6,9 +6,7 @@ import { createExportFiles } from '../src/exports/createExportFiles';
 import { DEFAULT_EXPORT_SWITCHES, type ExportOptions } from '../src/exports/exportOptions';
 import type { Logbook } from '../src/logbook/logbook';
 import { findOrCreatePartner } from '../src/logbook/partners';
-import { addTrip, type createTestDevice } from './fixtures';
-
-type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
+import { addTrip, type TestDevice } from './fixtures';
 
 export const JANUARY = { from: '2027-01-01', to: '2027-01-31' };
 

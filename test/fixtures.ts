@@ -83,3 +83,5 @@ export async function createTestDevice(options = {}) {
   updatePreferences(logbook, { hasSeenPermissions: true });
   return { services, runtime, workspace, logbook, vehicle: addVehicle(logbook), company: addCompany(logbook) };
 }
+
+export type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;

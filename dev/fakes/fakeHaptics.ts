@@ -1,15 +1,6 @@
-import type { HapticFeedback, HapticsService } from '../../src/services/haptics';
+import noop from 'lodash/noop';
+import type { HapticsService } from '../../src/services/haptics';
 
-export interface FakeHaptics extends HapticsService {
-  playedFeedback: HapticFeedback[];
-}
-
-export function createFakeHaptics(): FakeHaptics {
-  const playedFeedback: HapticFeedback[] = [];
-  return {
-    playedFeedback,
-    playFeedback: (feedback) => {
-      playedFeedback.push(feedback);
-    },
-  };
+export function createFakeHaptics(): HapticsService {
+  return { playFeedback: noop };
 }

@@ -94,6 +94,7 @@ export function createApp(page: Page) {
     pressButton: (name: string | RegExp) => page.getByRole('button', { name }).click(),
     /** Screens below the top one stay in the document, so text is matched only where it is visible. */
     getText: (text: string | RegExp) => page.getByText(text).filter({ visible: true }),
+    getField: (name: string) => page.getByRole('textbox', { name, exact: true }),
     checkScreen: (screenName: string) => checkScreen(page, screenName),
   };
 }

@@ -1,6 +1,7 @@
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import { buildRoute, CLIENT, HOME } from '../../test/routeFixtures';
 import { listChangeLogEntries } from './changeLog';
+import { writeDraft } from './draftStore';
 import { searchPartners } from './partners';
 import { acceptSuggestions, classifyTrips, finaliseTrips, undoTripChanges } from './reviewCommands';
 import { listSuggestedTrips } from './reviewQueue';
@@ -74,7 +75,7 @@ test('undo leaves a trip that was edited in the meantime', async () => {
 test('classifying skips a finalised trip and one with uncommitted text', async () => {
   const { logbook, outbound, wayBack } = await createDrafts();
   const finalised = addTrip(logbook, { category: 'private', status: 'finalised' });
-  logbook.database.runStatement(`INSERT INTO drafts VALUES (?, '{"purpose":"Pho"}', 0)`, [wayBack.id]);
+  writeDraft(logbook, wayBack.id, { purpose: 'Pho' });
 
   expect(classifyTrips(logbook, [finalised.id, wayBack.id, outbound.id], WORKSHOP)).toMatchObject({
     changes: [{ tripId: outbound.id }],

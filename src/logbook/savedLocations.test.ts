@@ -10,14 +10,14 @@ import {
 } from './savedLocations';
 
 /** Where the trips of `addTrip` end. */
-const HARBOUR = { lat: 51.9516, lon: 7.6412 };
+const DESTINATION = { lat: 51.9516, lon: 7.6412 };
 const OFFICE_FIELDS = { name: 'Studio', kind: 'office', address: 'Hafenweg 22', radiusMeters: 150 } as const;
 
 test('frequent destinations are ordered by trip count, with nearby parking spots as one', async () => {
   const { logbook } = await createTestDevice();
   addTrip(logbook, { endLat: 52.5, endAddress: 'Far away' });
   addTrip(logbook, { endAddress: '' });
-  addTrip(logbook, { endLat: HARBOUR.lat - 0.0008, endAddress: 'Hafenweg 22' });
+  addTrip(logbook, { endLat: DESTINATION.lat - 0.0008, endAddress: 'Hafenweg 22' });
 
   expect(listFrequentDestinations(logbook)).toMatchObject([
     { address: 'Hafenweg 22', tripCount: 2 },
@@ -28,7 +28,7 @@ test('frequent destinations are ordered by trip count, with nearby parking spots
 test('a saved location is not offered as a destination', async () => {
   const { logbook } = await createTestDevice();
   addTrip(logbook);
-  createSavedLocation(logbook, HARBOUR, OFFICE_FIELDS);
+  createSavedLocation(logbook, DESTINATION, OFFICE_FIELDS);
 
   expect(listFrequentDestinations(logbook)).toEqual([]);
 });
@@ -37,19 +37,19 @@ test('a trip end supplies the position and address of a new location', async () 
   const { logbook } = await createTestDevice();
   const trip = addTrip(logbook);
 
-  expect(findLocationAtTripEnd(logbook, trip.id, 'end')).toEqual({ ...HARBOUR, address: trip.endAddress });
+  expect(findLocationAtTripEnd(logbook, trip.id, 'end')).toEqual({ ...DESTINATION, address: trip.endAddress });
 });
 
 test('a trip end within a saved location yields that location', async () => {
   const { logbook } = await createTestDevice();
-  const location = createSavedLocation(logbook, HARBOUR, OFFICE_FIELDS);
+  const location = createSavedLocation(logbook, DESTINATION, OFFICE_FIELDS);
 
   expect(findLocationAtTripEnd(logbook, addTrip(logbook).id, 'end')).toEqual(location);
 });
 
 test('deleting a location blanks its name, address and position', async () => {
   const { logbook } = await createTestDevice();
-  const { id } = createSavedLocation(logbook, HARBOUR, OFFICE_FIELDS);
+  const { id } = createSavedLocation(logbook, DESTINATION, OFFICE_FIELDS);
 
   deleteSavedLocation(logbook, id);
 
@@ -59,10 +59,10 @@ test('deleting a location blanks its name, address and position', async () => {
 
 test('saving a location that was deleted while its form was open restores its position', async () => {
   const { logbook } = await createTestDevice();
-  const location = createSavedLocation(logbook, HARBOUR, OFFICE_FIELDS);
+  const location = createSavedLocation(logbook, DESTINATION, OFFICE_FIELDS);
   deleteSavedLocation(logbook, location.id);
 
   updateSavedLocation(logbook, location, { name: 'Atelier' });
 
-  expect(listSavedLocations(logbook)).toMatchObject([{ ...HARBOUR, name: 'Atelier' }]);
+  expect(listSavedLocations(logbook)).toMatchObject([{ ...DESTINATION, name: 'Atelier' }]);
 });

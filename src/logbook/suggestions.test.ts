@@ -1,6 +1,7 @@
 import { addCompany, addTrip, createTestDevice } from '../../test/fixtures';
 import { buildRoute, CLIENT, HOME, OFFICE, SECOND_CLIENT, SUPERMARKET } from '../../test/routeFixtures';
 import type { Trip } from '../domain/trip';
+import { writeDraft } from './draftStore';
 import { findOrCreatePartner } from './partners';
 import { savePlainRecord } from './records';
 import { findSuggestion } from './suggestions';
@@ -145,7 +146,7 @@ test('a draft with another partner gets no suggestion', async () => {
 test('a draft with uncommitted text gets no suggestion', async () => {
   const { logbook } = await createHistory();
   const draft = addTrip(logbook, buildRoute(HOME, CLIENT, '01-11T09:00'));
-  logbook.database.runStatement(`INSERT INTO drafts VALUES (?, '{"purpose":"Pho"}', 0)`, [draft.id]);
+  writeDraft(logbook, draft.id, { purpose: 'Pho' });
 
   expect(findSuggestion(logbook, draft)).toBeUndefined();
 });

@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { startFakeApi, type FakeApi } from '../../dev/fakeApi/startFakeApi';
 import { addTrip } from '../../test/fixtures';
 import {
@@ -109,11 +110,12 @@ test('an engine that is not started sends nothing by itself', async () => {
 
 test('requests during a sync share one further sync', async () => {
   const device = await createOnboardedDevice(api.url);
-  const requestThreeTimes = jest.fn(() => undefined);
-  requestThreeTimes.mockImplementationOnce(() => void [1, 2, 3].map(device.syncEngine.requestSync));
-  interceptRequests(device, 'GET /me', runDuringRequest(requestThreeTimes));
+  const onRequest = jest.fn().mockImplementationOnce(() => {
+    times(3, device.syncEngine.requestSync);
+  });
+  interceptRequests(device, 'GET /me', runDuringRequest(onRequest));
   await device.sync();
-  expect(requestThreeTimes).toHaveBeenCalledTimes(2);
+  expect(onRequest).toHaveBeenCalledTimes(2);
 });
 
 describe('after a failure', () => {
@@ -174,11 +176,11 @@ describe('the WebSocket', () => {
   test.each([
     ['in the background', ({ services }: SyncTestDevice) => services.appState.setForeground(false)],
     ['by stop', ({ syncEngine }: SyncTestDevice) => syncEngine.stop()],
-  ])('is closed %s', async (_cause, act) => {
+  ])('is closed %s', async (_cause, closeSocket) => {
     const device = await createOnboardedDevice(api.url);
     const openSocket = replaceSocket(device);
     await startEngine(device);
-    await act(device);
+    await closeSocket(device);
     expect(openSocket.mock.results[0]?.value).toHaveBeenCalledTimes(1);
   });
 });

@@ -1,11 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
-import { addTrip, addVehicle, createTestDevice } from '../../../test/fixtures';
+import { addTrip, addVehicle, createTestDevice, type TestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { findAndPress, typeText } from '../../../test/tripDetailSteps';
 import { findTripDefaults } from '../../logbook/preferences';
 import { listPlainRecords } from '../../logbook/records';
-
-type TestDevice = Awaited<ReturnType<typeof createTestDevice>>;
 
 async function openSettingsRows(device: TestDevice, ...rowNames: (string | RegExp)[]) {
   await renderApp(device);
