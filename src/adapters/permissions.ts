@@ -24,6 +24,12 @@ async function getPreciseLocationState(): Promise<PermissionState> {
   return response.granted && !isPrecise ? 'denied' : convertResponse(response);
 }
 
+async function getNotificationState(): Promise<PermissionState> {
+  const response = await Notifications.getPermissionsAsync();
+  // From Android 13, the status is `denied` even before the first request.
+  return !response.granted && response.canAskAgain ? 'undetermined' : convertResponse(response);
+}
+
 async function getBatteryExemptionState(): Promise<PermissionState> {
   if (Platform.OS !== 'android') return 'notApplicable';
   return (await isBatteryOptimizationEnabledAsync()) ? 'denied' : 'granted';
@@ -42,7 +48,7 @@ export const permissions: PermissionService = {
     preciseLocation: await getPreciseLocationState(),
     backgroundLocation: convertResponse(await Location.getBackgroundPermissionsAsync()),
     batteryExemption: await getBatteryExemptionState(),
-    notifications: convertResponse(await Notifications.getPermissionsAsync()),
+    notifications: await getNotificationState(),
   }),
   async request(name) {
     if (name === 'batteryExemption') return openSettings(name);
