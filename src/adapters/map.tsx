@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
 import type { Position } from '../domain/geo';
 import { getRouteBounds } from '../domain/route';
@@ -25,33 +25,35 @@ function getRegion(positions: Position[]): Region {
 
 function PlatformMap({ positions, lines, markers, casingColor, isDark }: RouteMapProps) {
   return (
-    <MapView
-      style={StyleSheet.absoluteFill}
-      initialRegion={getRegion(positions)}
-      userInterfaceStyle={isDark ? 'dark' : 'light'}
-      pointerEvents="none"
-      scrollEnabled={false}
-      zoomEnabled={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-    >
-      <Polyline coordinates={positions.map(convertPosition)} strokeColor={casingColor} strokeWidth={8} />
-      {lines.map((line) => (
-        <Polyline
-          key={line.color}
-          coordinates={line.positions.map(convertPosition)}
-          strokeColor={line.color}
-          strokeWidth={5}
-          zIndex={1}
-        />
-      ))}
-      {markers.map(({ key, position, symbol }) => (
-        <Marker key={key} coordinate={convertPosition(position)} anchor={CENTRE_ANCHOR}>
-          {symbol}
-        </Marker>
-      ))}
-    </MapView>
+    // On Android the map ignores its own pointerEvents, and a press on a marker would move it for good.
+    <View pointerEvents="none" style={StyleSheet.absoluteFill}>
+      <MapView
+        style={StyleSheet.absoluteFill}
+        initialRegion={getRegion(positions)}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
+        scrollEnabled={false}
+        zoomEnabled={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+      >
+        <Polyline coordinates={positions.map(convertPosition)} strokeColor={casingColor} strokeWidth={8} />
+        {lines.map((line) => (
+          <Polyline
+            key={line.color}
+            coordinates={line.positions.map(convertPosition)}
+            strokeColor={line.color}
+            strokeWidth={5}
+            zIndex={1}
+          />
+        ))}
+        {markers.map(({ key, position, symbol }) => (
+          <Marker key={key} coordinate={convertPosition(position)} anchor={CENTRE_ANCHOR}>
+            {symbol}
+          </Marker>
+        ))}
+      </MapView>
+    </View>
   );
 }
 
