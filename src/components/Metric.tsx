@@ -1,4 +1,6 @@
+import { Text } from 'react-native';
 import type { ColorName, TextVariant } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
 import { AppText } from './AppText';
 
 const SIZES = {
@@ -22,19 +24,13 @@ interface MetricProps {
 /** An italic figure with a smaller unit. It shrinks to fit one line. */
 export function Metric({ value, unit, size = 'medium', color = 'text', className = '' }: MetricProps) {
   const { variant, unitFontSize } = SIZES[size];
+  const { colors } = useTheme();
+  const unitColor = color === 'onHero' || color === 'brand' ? colors.onHeroMuted : colors.muted;
   return (
     // The padding keeps the slant of the last glyph from being clipped.
     <AppText variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit className={`pr-0.5 ${className}`}>
       {value}
-      {unit ? (
-        <AppText
-          variant={variant}
-          color={color === 'onHero' || color === 'brand' ? 'onHeroMuted' : 'muted'}
-          style={{ fontSize: unitFontSize, letterSpacing: 0 }}
-        >
-          {` ${unit}`}
-        </AppText>
-      ) : null}
+      {unit ? <Text style={{ color: unitColor, fontSize: unitFontSize, letterSpacing: 0 }}>{` ${unit}`}</Text> : null}
     </AppText>
   );
 }
