@@ -1,37 +1,24 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ToastOutlet } from './ToastOutlet';
-
-interface OverlayProps {
-  label: string;
-  placement: 'center' | 'bottom';
-  /** Called for a press on the backdrop and for Android's back button. */
-  onClose(): void;
-  children: ReactNode;
-}
+import omit from 'lodash/omit';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { SetOverlaysContext, type OverlayProps } from './OverlayHost';
 
 /**
- * The modal layer under a Dialog or a Sheet. The Modal itself is not animated, because iOS does not present one
- * while another is still being dismissed.
+ * Shows `children` in the OverlayHost for as long as it is mounted. They get the host's contexts, and new props one
+ * commit late, so the state of a text input belongs inside them, as with `form.Field`.
  */
-export function Overlay({ label, placement, onClose, children }: OverlayProps) {
-  const insets = useSafeAreaInsets();
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 bg-slate-950/60" />
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={{ flex: 1 }}>
-        <View
-          pointerEvents="box-none"
-          onAccessibilityEscape={onClose}
-          className={`flex-1 items-center ${placement === 'center' ? 'justify-center px-5 pb-6' : 'justify-end'}`}
-          style={{ paddingTop: insets.top + 24 }}
-        >
-          {children}
-        </View>
-      </KeyboardAvoidingView>
-      <ToastOutlet />
-    </Modal>
-  );
+export function Overlay(props: OverlayProps) {
+  const id = useId();
+  const setOverlays = useContext(SetOverlaysContext);
+  if (!setOverlays) throw new Error('Overlay requires an OverlayHost');
+
+  useLayoutEffect(() => setOverlays((overlays) => ({ ...overlays, [id]: props })), [id, props, setOverlays]);
+
+  useLayoutEffect(() => {
+    // The focused field is now covered.
+    Keyboard.dismiss();
+    return () => setOverlays((overlays) => omit(overlays, id));
+  }, [id, setOverlays]);
+
+  return null;
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '../constants/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 import { SlideIn } from './SlideIn';
 
 interface SheetProps {
@@ -18,7 +19,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet. A second sheet or a dialog that opens over it must be one of its children. */
+/** A bottom sheet. */
 export function Sheet({ visible, title, onClose, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -37,9 +38,7 @@ export function Sheet({ visible, title, onClose, footer, children }: SheetProps)
             </AppText>
             <IconButton small icon="close" label={t('common.actions.close')} onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-4 pb-4">
-            {children}
-          </ScrollView>
+          <SheetBody>{children}</SheetBody>
           {footer ? <View className="gap-2 px-4 pb-3">{footer}</View> : null}
         </View>
       </SlideIn>

@@ -22,7 +22,7 @@ const TONE_ICONS = {
   error: { name: 'alert', color: 'onHero', background: 'alert' },
 } as const;
 
-/** Draws the current toast. Each Modal has its own outlet, because it covers the one at the root. */
+/** Draws the current toast. The OverlayHost has its own outlet, because its Modal covers the one at the root. */
 export function ToastOutlet() {
   const outletId = useId();
   const insets = useSafeAreaInsets();

@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { OverlayHost } from '../components/OverlayHost';
 import { useRuntime, WorkspaceContext } from '../hooks/useRuntime';
 import { useSessionWorkspace } from '../hooks/useSessionWorkspace';
 import { useTheme } from '../hooks/useTheme';
@@ -22,7 +23,7 @@ export function RootNavigator() {
   return (
     <WorkspaceContext value={workspace}>
       <NavigationContainer key={workspace?.user.id} theme={theme} documentTitle={{ enabled: false }}>
-        {workspace ? <SignedInNavigator /> : <SignedOutNavigator />}
+        <OverlayHost>{workspace ? <SignedInNavigator /> : <SignedOutNavigator />}</OverlayHost>
       </NavigationContainer>
     </WorkspaceContext>
   );
