@@ -36,6 +36,14 @@ module.exports = defineConfig([
         { zones: [...layerZones, { target: ['src', 'index.ts'], from: ['dev', 'test', 'e2e'] }] },
       ],
       'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes has no Array.toSorted.' }],
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        ...['date-fns', 'date-fns/locale', 'lodash', '@expo/vector-icons'].map((name) => ({
+          name,
+          allowTypeImports: true,
+          message: 'Import one module: Metro bundles and evaluates everything that an index exports.',
+        })),
+      ],
       'no-console': ['error', { allow: ['warn', 'error'] }],
     },
   },

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import type { LocalDate } from './records';
 
 /** The tax administration accepts a purpose and partner that are added within this many days of the trip. */
