@@ -5,6 +5,7 @@ import isUndefined from 'lodash/isUndefined';
 import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
 import { useDeferredValue, useState } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { TripFilter } from '../../logbook/tripFilter';
 import type { TabParamList, TripListPreset } from '../../navigation/routes';
 
@@ -39,6 +40,8 @@ export function useTripFilter() {
   const deferredSearchText = useDeferredValue(searchText);
   const filter: TripFilter = { ...preset, ...chosenFilter, searchText: deferredSearchText ?? '' };
   const removePreset = () => navigation.setParams({ preset: undefined });
+  const setSearchText = (text: string | null) => setState({ ...state, searchText: text });
+  useAndroidBack(searchText !== null, () => setSearchText(null));
 
   return {
     filter,
@@ -47,7 +50,7 @@ export function useTripFilter() {
     chosenFilter,
     searchText,
     removePreset,
-    setSearchText: (text: string | null) => setState({ ...state, searchText: text }),
+    setSearchText,
     chooseFilter(update: ChosenFilter): void {
       setState({
         ...state,

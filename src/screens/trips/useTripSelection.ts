@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import xor from 'lodash/xor';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useServices } from '../../hooks/useRuntime';
 
 export interface TripSelection {
@@ -21,16 +20,7 @@ export function useTripSelection(filterKey: string): TripSelection {
   const isActive = selection !== null;
   const tripIds = selection?.tripIds ?? [];
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelection(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  useAndroidBack(isActive, () => setSelection(null));
 
   function selectTrips(selectedTripIds: string[]): void {
     haptics.playFeedback('selection');

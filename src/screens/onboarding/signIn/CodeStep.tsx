@@ -1,11 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, View } from 'react-native';
+import { View } from 'react-native';
 import { SIGN_IN_CODE_LENGTH } from '../../../account/signInInput';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Touchable } from '../../../components/Touchable';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { resolveLanguage } from '../../../i18n/createI18n';
 import { CodeInput } from './CodeInput';
@@ -32,13 +33,7 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
   const [code, setCode] = useState('');
   const [isResent, setIsResent] = useState(false);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onChangeEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onChangeEmail]);
+  useAndroidBack(true, onChangeEmail);
 
   async function submitCode(submittedCode: string) {
     if (submittedCode.length < SIGN_IN_CODE_LENGTH) return request.setError({ code: 'incompleteCode' });
