@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { type FakeServices } from '../dev/fakes/createFakeServices';
 import { App } from '../src/App';
 import type { Services } from '../src/services/services';
 
@@ -6,4 +7,10 @@ import type { Services } from '../src/services/services';
 export async function renderApp(device: { services: Services }): Promise<void> {
   render(<App services={device.services} />);
   await screen.findAllByRole('heading');
+}
+
+/** Without a network, no debounced or retried sync updates the screens at a time that depends on the machine. */
+export function renderAppOffline(device: { services: FakeServices }): Promise<void> {
+  device.services.network.setOnline(false);
+  return renderApp(device);
 }

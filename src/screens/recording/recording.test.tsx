@@ -2,25 +2,18 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { DRIVES } from '../../../dev/drives/drives';
 import { replayDrive } from '../../../dev/drives/replayDrive';
-import type { FakeServices } from '../../../dev/fakes/createFakeServices';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { createRecordingDevice } from '../../../test/recordingDevice';
-import { renderApp } from '../../../test/renderApp';
+import { renderAppOffline } from '../../../test/renderApp';
 import { findAndPress } from '../../../test/tripDetailSteps';
 import { getPreferences, updatePreferences } from '../../logbook/preferences';
-
-/** Recording needs no network, and without one no sync attempt updates the screens during a test. */
-function renderOffline(device: { services: FakeServices }): Promise<void> {
-  device.services.network.setOnline(false);
-  return renderApp(device);
-}
 
 test('acceptance check 7: the notification about an unsaved drive opens the paywall at a cold start', async () => {
   const device = await createTestDevice();
   times(20, () => addTrip(device.logbook));
   await replayDrive(device.services, device.runtime, DRIVES.town);
   device.services.notifications.tap('freeLimitReached');
-  await renderOffline(device);
+  await renderAppOffline(device);
   expect(await screen.findByRole('heading', { name: /Subscription|Premium/ })).toBeOnTheScreen();
 });
 
@@ -28,7 +21,7 @@ test('onboarding asks for the permissions in turn', async () => {
   const device = await createTestDevice();
   updatePreferences(device.logbook, { hasSeenPermissions: false });
   device.services.permissions.reset();
-  await renderOffline(device);
+  await renderAppOffline(device);
   await findAndPress('Allow');
   expect(screen.getByRole('button', { name: 'Continue without recording' })).toBeOnTheScreen();
   await findAndPress('Allow');
@@ -41,7 +34,7 @@ test('onboarding asks for the permissions in turn', async () => {
 
 test('a permission that was revoked in the background shows the banner on return', async () => {
   const { services } = await createTestDevice();
-  await renderOffline({ services });
+  await renderAppOffline({ services });
   await act(async () => services.appState.setForeground(false));
   services.permissions.setStates({ backgroundLocation: 'denied' });
   await act(async () => services.appState.setForeground(true));
@@ -51,13 +44,13 @@ test('a permission that was revoked in the background shows the banner on return
 test('opening the app with an expired session restarts the location updates', async () => {
   const { services, runtime } = await createTestDevice();
   runtime.sessionStore.setState({ isExpired: true });
-  await renderOffline({ services });
+  await renderAppOffline({ services });
   await waitFor(() => expect(services.location.request?.mode).toBe('idle'));
 });
 
 test('a manual trip shows its live km and is saved by Stop', async () => {
   const device = await createRecordingDevice();
-  await renderOffline(device);
+  await renderAppOffline(device);
   await findAndPress('Start trip');
   expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
   await act(() => device.play(device.scenario.move(1.2, 50)));
@@ -68,7 +61,7 @@ test('a manual trip shows its live km and is saved by Stop', async () => {
 });
 
 test('stopping a manual trip under the minimum length says so', async () => {
-  await renderOffline(await createTestDevice());
+  await renderAppOffline(await createTestDevice());
   await findAndPress('Start trip');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Stop trip' })).toBeEnabled());
   await findAndPress('Stop trip');
@@ -76,7 +69,7 @@ test('stopping a manual trip under the minimum length says so', async () => {
 });
 
 test('a double tap on Start does not stop the trip again', async () => {
-  await renderOffline(await createTestDevice());
+  await renderAppOffline(await createTestDevice());
   await findAndPress('Start trip');
   await findAndPress('Stop trip');
   expect(screen.getByText('Waiting for GPS…')).toBeOnTheScreen();
@@ -84,7 +77,7 @@ test('a double tap on Start does not stop the trip again', async () => {
 
 test('switching auto-detect off stops the location updates', async () => {
   const device = await createTestDevice();
-  await renderOffline(device);
+  await renderAppOffline(device);
   await findAndPress(/^Auto-detect on/);
   await act(async () => fireEvent.press(screen.getByRole('switch', { name: /^Auto-detect trips/ })));
   expect(getPreferences(device.logbook).autoDetect).toBe(false);

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../../test/fixtures';
-import { renderApp } from '../../../test/renderApp';
+import { renderAppOffline } from '../../../test/renderApp';
 import { pressButton } from '../../../test/tripDetailSteps';
 import { billing as productionBilling } from '../../adapters/billing';
 import { listRateHistory } from '../../logbook/rateCommands';
 
 async function openSettings() {
   const device = await createTestDevice();
-  device.services.network.setOnline(false);
-  await renderApp(device);
+  await renderAppOffline(device);
   fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
   return device;
 }

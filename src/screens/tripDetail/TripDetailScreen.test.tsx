@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addCompany, addTrip, addVehicle, createTestDevice } from '../../../test/fixtures';
-import { renderApp } from '../../../test/renderApp';
+import { renderAppOffline } from '../../../test/renderApp';
 import { enterText, openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
 import { listChangeLogEntries } from '../../logbook/changeLog';
 import { readDraft, writeDraft } from '../../logbook/draftStore';
@@ -18,7 +18,7 @@ async function openBusinessTrip(fields = {}, prepare = (_logbook, _trip) => {}) 
   savePlainRecord(logbook, 'partners', { ...partner, defaultPurpose: 'Jour fixe' });
   const trip = addTrip(logbook, { category: 'business', purpose: 'Workshop', partnerId: partner.id, ...fields });
   prepare(logbook, trip);
-  await renderApp(device);
+  await renderAppOffline(device);
   await openTrip();
   return {
     ...device,
@@ -197,7 +197,7 @@ describe('fields', () => {
   test('a trip into summer time shows a duration of 20 minutes', async () => {
     const device = await createTestDevice({ startTime: Date.parse('2027-03-28T12:00+02:00') });
     addTrip(device.logbook, { startAt: Date.parse('2027-03-28T01:50+01:00'), endUtcOffsetMinutes: 120 });
-    await renderApp(device);
+    await renderAppOffline(device);
     await openTrip('01:50');
 
     expect(screen.getByText('03:10')).toBeOnTheScreen();

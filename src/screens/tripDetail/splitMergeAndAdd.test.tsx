@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import times from 'lodash/times';
 import { listAllTrips } from '../../../dev/drives/recordFixes';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
-import { renderApp } from '../../../test/renderApp';
+import { renderAppOffline } from '../../../test/renderApp';
 import { saveHome } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME } from '../../../test/routeFixtures';
 import { findAndPress, openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
@@ -12,7 +12,7 @@ async function renderTrips(...tripFields) {
   const device = await createTestDevice();
   tripFields.forEach((fields) => addTrip(device.logbook, fields));
   saveHome(device.logbook);
-  await renderApp(device);
+  await renderAppOffline(device);
   return device;
 }
 
