@@ -100,7 +100,7 @@ CREATE TABLE trips (
   simplified_route TEXT NOT NULL
 ) STRICT;
 CREATE INDEX trips_by_date ON trips (local_date, start_at);
-CREATE INDEX trips_by_vehicle ON trips (vehicle_id, start_at);
+CREATE INDEX trips_by_vehicle ON trips (vehicle_id, start_at, end_at, gps_km, odo_start, odo_end, id);
 CREATE INDEX trips_by_status ON trips (status, origin);
 -- Holds every column that the list filters by, so that a search without a match reads no table row.
 CREATE INDEX trips_for_filters ON trips (

@@ -1,12 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { addTrip, createTestDevice } from '../../test/fixtures';
-import {
-  addOdometerReading,
-  deleteOdometerReading,
-  findGapBeforeTrip,
-  getVehicleOdometer,
-  proposeOdometer,
-} from './odometer';
+import { addOdometerReading, deleteOdometerReading, getVehicleOdometer, proposeOdometer } from './odometer';
 import { fillOdometerGap } from './odometerGaps';
 import { findPlainRecord } from './records';
 
@@ -24,7 +18,7 @@ test('the proposal continues from the last reading before the trip', async () =>
   const { logbook, vehicle, trip } = await createDeviceWithTrip();
   addOdometerReading(logbook, vehicle.id, 2000);
 
-  expect(proposeOdometer(logbook, trip)).toMatchObject({ startKm: 1000, endKm: 1024 });
+  expect(proposeOdometer(logbook, trip).values).toMatchObject({ startKm: 1000, endKm: 1024 });
 });
 
 test('filling a gap adds a manual draft with the missing km', async () => {
@@ -62,5 +56,5 @@ test('mistyped odometer values of a trip are a gap before that trip', async () =
     odoEnd: 1214,
   });
 
-  expect(findGapBeforeTrip(logbook, trip)).toMatchObject({ expectedKm: 1024, differenceKm: 180 });
+  expect(proposeOdometer(logbook, trip).gap).toMatchObject({ expectedKm: 1024, differenceKm: 180 });
 });

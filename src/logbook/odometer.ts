@@ -52,22 +52,20 @@ export function getVehicleOdometer(logbook: Logbook, vehicleId: string, range = 
   );
 }
 
-/** Returns the values that continue from the vehicle's previous trip. */
-export function proposeOdometer(
-  logbook: Logbook,
-  trip: Pick<Trip, 'id' | 'vehicleId' | 'startAt'>,
-): TripOdometer | undefined {
-  const range = { fromTime: trip.startAt, toTime: trip.startAt };
-  return getVehicleOdometer(logbook, trip.vehicleId, range).valuesByTripId.get(trip.id);
+export interface OdometerProposal {
+  /** The values that continue from the vehicle's previous trip. */
+  values: TripOdometer | undefined;
+  /** Set if the trip's own values cause a gap that exceeds the tolerance. */
+  gap: OdometerGap | undefined;
 }
 
-/** Returns the gap before `trip`, if its own odometer values cause one that exceeds the tolerance. */
-export function findGapBeforeTrip(
-  logbook: Logbook,
-  trip: Pick<Trip, 'id' | 'vehicleId' | 'startAt'>,
-): OdometerGap | undefined {
-  const { gaps } = getVehicleOdometer(logbook, trip.vehicleId, { fromTime: trip.startAt, toTime: trip.startAt });
-  return gaps.find(({ source, exceedsTolerance }) => source.id === trip.id && exceedsTolerance);
+export function proposeOdometer(logbook: Logbook, trip: Pick<Trip, 'id' | 'vehicleId' | 'startAt'>): OdometerProposal {
+  const range = { fromTime: trip.startAt, toTime: trip.startAt };
+  const { valuesByTripId, gaps } = getVehicleOdometer(logbook, trip.vehicleId, range);
+  return {
+    values: valuesByTripId.get(trip.id),
+    gap: gaps.find(({ source, exceedsTolerance }) => source.id === trip.id && exceedsTolerance),
+  };
 }
 
 /** Keeps `Vehicle.odometerKm` equal to the newest reading. */

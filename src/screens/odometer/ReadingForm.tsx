@@ -23,7 +23,8 @@ export function ReadingForm({ vehicleId, calculatedKm }: { vehicleId: string; ca
   const showError = useErrorToast();
   const [text, setText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const leaveGuard = useLeaveGuard(text.trim() !== '');
+  const isEmpty = text.trim() === '';
+  const leaveGuard = useLeaveGuard(!isEmpty);
   const input = parseNumberInput(text, ODOMETER_RULE);
   const readingKm = input.error ? null : input.value;
 
@@ -65,7 +66,7 @@ export function ReadingForm({ vehicleId, calculatedKm }: { vehicleId: string; ca
         hint={getHintText()}
         error={getErrorText()}
       />
-      <Button label={t('odometer.saveReading')} onPress={saveReading} />
+      <Button label={t('odometer.saveReading')} disabled={isEmpty} onPress={saveReading} />
       <DiscardChangesDialog guard={leaveGuard} />
     </Card>
   );

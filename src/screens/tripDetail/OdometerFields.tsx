@@ -10,7 +10,7 @@ import { TextField } from '../../components/TextField';
 import { convertKmToTenths, getLegalKmTenths, hasOdometerDeviation, isManualTrip, type Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { findGapBeforeTrip, proposeOdometer } from '../../logbook/odometer';
+import { proposeOdometer } from '../../logbook/odometer';
 import { translateFormError } from './translateFormError';
 import type { TripForm } from './useTripForm';
 
@@ -32,9 +32,7 @@ export function OdometerFields({ trip, tripForm: { form, errors, selectValues },
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInteger, formatKm, formatWholeKm } = useFormat();
-  const tripKey = pick(trip, 'id', 'vehicleId', 'startAt');
-  const proposal = useLogbookQuery(proposeOdometer, tripKey);
-  const gap = useLogbookQuery(findGapBeforeTrip, tripKey);
+  const { values: proposal, gap } = useLogbookQuery(proposeOdometer, pick(trip, 'id', 'vehicleId', 'startAt'));
   const isComplete = trip.odoStart !== null && trip.odoEnd !== null;
   const error = errors.odoStart ?? errors.odoEnd;
   const comparison = t(
