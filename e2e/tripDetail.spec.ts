@@ -106,6 +106,9 @@ test('a trip is split by dragging and merged again', async ({ app, page }) => {
   await expect(app.getText(/^12\.4 km$/)).toBeVisible();
   await app.pressButton(/^Delete$/);
   await app.checkScreen('trip-detail-delete-dialog');
+  await app.pressButton('Cancel');
+  await app.pressButton(/^Back$/);
+  await expect(page.getByTestId('trip-row')).toHaveCount(1);
 });
 
 test('an open trip follows what another device does to it', async ({ app }) => {

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { StackScreen } from '../../components/StackScreen';
@@ -44,6 +45,7 @@ export function PartnersScreen({ navigation }: StackScreenProps<'Partners'>) {
       )}
       <FlashList
         data={active}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item: partner }) => (
           <View className="pb-2">

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { SectionLabel } from '../../components/SectionLabel';
 import { LIST_CONTENT_STYLE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
@@ -79,6 +80,7 @@ export function TripList({ header, filterControls, actions, selection, refreshPr
       testID="trip-list"
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
