@@ -9,9 +9,12 @@ import { FormTextField } from '../../components/FormTextField';
 import { Sheet } from '../../components/Sheet';
 import { LIMITS } from '../../domain/limits';
 import type { BusinessPartner } from '../../domain/records';
-import { requiredTextSchema } from '../../domain/tripForm';
+import { requiredTextSchema, type Draft } from '../../domain/tripForm';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook } from '../../hooks/useRuntime';
 import { translateTripViolation } from '../../i18n/inputErrors';
+import { commitDraft } from '../../logbook/draftCommands';
+import { writeDraft } from '../../logbook/draftStore';
 import type { Logbook } from '../../logbook/logbook';
 import type { CategoryChoice } from '../../logbook/reviewCommands';
 import { findTripListEntry } from '../../logbook/tripList';
@@ -35,10 +38,11 @@ function getInitialValues(logbook: Logbook, tripId: string | undefined) {
   return { purpose: entry?.trip.purpose ?? '', partnerName: entry?.partnerName ?? '' };
 }
 
-/** Asks for the purpose and partner of one or more business trips. */
+/** Asks for the purpose and partner of one or more business trips. Text typed for a single trip is its Draft. */
 export function BusinessSheet({ tripIds, onSubmit, onClose }: BusinessSheetProps) {
   const { t } = useTranslation();
   const logbook = useLogbook();
+  const showError = useErrorToast();
   const singleTripId = tripIds.length === 1 ? tripIds[0] : undefined;
   const [defaultValues] = useState(() => getInitialValues(logbook, singleTripId));
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
@@ -46,8 +50,33 @@ export function BusinessSheet({ tripIds, onSubmit, onClose }: BusinessSheetProps
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: businessSchema },
-    onSubmit: ({ value }) => onSubmit({ category: 'business', ...value }),
+    listeners: { onChange: ({ formApi }) => saveDraft({ category: 'business', ...formApi.state.values }) },
+    onSubmit({ value }) {
+      // The review commands skip a trip that has a Draft.
+      saveDraft({});
+      onSubmit({ category: 'business', ...value });
+    },
   });
+
+  function saveDraft(draft: Draft): void {
+    try {
+      if (singleTripId) writeDraft(logbook, singleTripId, draft);
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  function closeSheet(): void {
+    if (form.state.isPristine) return onClose();
+    if (!singleTripId) return setIsAskingToDiscard(true);
+    try {
+      commitDraft(logbook, singleTripId, { category: 'business', ...form.state.values });
+      onClose();
+    } catch (error) {
+      showError(error);
+      setIsAskingToDiscard(true);
+    }
+  }
 
   function selectPartner({ name, defaultPurpose }: BusinessPartner): void {
     form.setFieldValue('partnerName', name);
@@ -62,7 +91,7 @@ export function BusinessSheet({ tripIds, onSubmit, onClose }: BusinessSheetProps
     <Sheet
       visible
       title={t('review.business.title', { count: tripIds.length })}
-      onClose={() => (form.state.isDefaultValue ? onClose() : setIsAskingToDiscard(true))}
+      onClose={closeSheet}
       footer={<Button label={t('review.markReviewed')} onPress={() => void form.handleSubmit()} />}
     >
       {singleTripId ? (

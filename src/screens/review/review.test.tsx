@@ -5,7 +5,7 @@ import { addClientVisit } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME, SUPERMARKET } from '../../../test/routeFixtures';
 import { pressButton } from '../../../test/tripDetailSteps';
 import type { Trip } from '../../domain/trip';
-import { writeDraft } from '../../logbook/draftStore';
+import { readDraft, writeDraft } from '../../logbook/draftStore';
 import { getTrip } from '../../logbook/tripStore';
 
 const TO_CLIENT = buildRoute(HOME, CLIENT, '01-08T09:00');
@@ -92,8 +92,25 @@ describe('business sheet', () => {
     expect(await screen.findByRole('button', { name: /Buying paper · Papier Meyer, Reviewed/ })).toBeOnTheScreen();
   });
 
-  test('closing asks before typed text is discarded', async () => {
-    await openSheet();
+  test('typed text is stored at once, in case the process ends', async () => {
+    const { logbook, getTrips } = await openSheet();
+
+    expect(readDraft(logbook, getTrips()[0].id)).toMatchObject({ purpose: 'Buying paper' });
+  });
+
+  test('closing keeps the text typed for one trip', async () => {
+    const { getTrips } = await openSheet();
+
+    pressButton('Close');
+
+    expect(getTrips()).toMatchObject([{ status: 'draft', category: 'business', purpose: 'Buying paper' }]);
+  });
+
+  test('closing asks before text typed for several trips is discarded', async () => {
+    await renderTrips(TO_CLIENT, TO_SUPERMARKET);
+    selectAllTrips();
+    pressButton('Mark as business');
+    fireEvent.changeText(screen.getByLabelText('Purpose'), 'Buying paper');
 
     pressButton('Close');
     pressButton('Keep editing');
