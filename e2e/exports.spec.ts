@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import { savePlainRecord } from '../src/logbook/records';
+import { savePlainRecord } from '../src/logbook/records/records';
 import { addFinalisedTrip, parseCsv, parseDatev } from '../test/exportFixtures';
 import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
-import { addOdometerReading } from '../src/logbook/odometer';
+import { addOdometerReading } from '../src/logbook/records/odometer';
 import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';
 

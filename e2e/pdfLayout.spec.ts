@@ -3,8 +3,8 @@ import range from 'lodash/range';
 import path from 'node:path';
 import { createLargeLogbook } from '../dev/bench/largeLogbook';
 import { LIMITS } from '../src/domain/limits';
-import { savePlainRecord } from '../src/logbook/records';
-import { appendTripNote, editTrip, finaliseTrip } from '../src/logbook/tripCommands';
+import { savePlainRecord } from '../src/logbook/records/records';
+import { appendTripNote, editTrip, finaliseTrip } from '../src/logbook/trips/tripCommands';
 import { addFinalisedTrip, exportText, getPageTexts } from '../test/exportFixtures';
 import { addVehicle, createTestDevice } from '../test/fixtures';
 

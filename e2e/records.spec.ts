@@ -1,5 +1,5 @@
-import { createPartner } from '../src/logbook/recordCommands';
-import { listPlainRecords } from '../src/logbook/records';
+import { createPartner } from '../src/logbook/records/recordCommands';
+import { listPlainRecords } from '../src/logbook/records/records';
 import { addCompany, addTrip, addVehicle } from '../test/fixtures';
 import { expect, test } from './fixtures';
 

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { findOrCreatePartner } from '../src/logbook/partners';
+import { findOrCreatePartner } from '../src/logbook/records/partners';
 import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';
 

@@ -3,7 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times';
 import { DEFAULT_START_TIME } from '../dev/fakes/createNodeServices';
 import { createFakePurchase, type FakeBilling } from '../dev/fakes/fakeBilling';
-import { deleteTrip } from '../src/logbook/tripCommands';
+import { deleteTrip } from '../src/logbook/trips/tripCommands';
 import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';
 import type { App } from './support/app';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { editTrip } from '../src/logbook/tripCommands';
-import { getTrip } from '../src/logbook/tripStore';
+import { editTrip } from '../src/logbook/trips/tripCommands';
+import { getTrip } from '../src/logbook/trips/tripStore';
 import { addTrip } from '../test/fixtures';
 import { expect, test } from './fixtures';
 

@@ -1,7 +1,7 @@
 import { encodeRoute } from '../src/domain/route';
-import { findOrCreatePartner } from '../src/logbook/partners';
-import { savePlainRecord } from '../src/logbook/records';
-import { deleteTrip, finaliseTrip } from '../src/logbook/tripCommands';
+import { findOrCreatePartner } from '../src/logbook/records/partners';
+import { savePlainRecord } from '../src/logbook/records/records';
+import { deleteTrip, finaliseTrip } from '../src/logbook/trips/tripCommands';
 import { addTrip } from '../test/fixtures';
 import { buildRoute, CLIENT, HOME, OFFICE, SUPERMARKET } from '../test/routeFixtures';
 import { expect, test } from './fixtures';

@@ -5,7 +5,7 @@ import type { Trip } from '../src/domain/trip';
 import { createExportFiles } from '../src/exports/createExportFiles';
 import { DEFAULT_EXPORT_SWITCHES, type ExportOptions } from '../src/exports/exportOptions';
 import type { Logbook } from '../src/logbook/logbook';
-import { findOrCreatePartner } from '../src/logbook/partners';
+import { findOrCreatePartner } from '../src/logbook/records/partners';
 import { addTrip, type TestDevice } from './fixtures';
 
 export const JANUARY = { from: '2027-01-01', to: '2027-01-31' };

@@ -7,8 +7,8 @@ import { createTokenStore } from '../src/account/tokenStore';
 import { NEW_TRIP_DEFAULTS, type Trip } from '../src/domain/trip';
 import { commitChange, type Logbook } from '../src/logbook/logbook';
 import { findTripDefaults, updatePreferences } from '../src/logbook/preferences';
-import { savePlainRecord } from '../src/logbook/records';
-import { writeTrip } from '../src/logbook/tripStore';
+import { savePlainRecord } from '../src/logbook/records/records';
+import { writeTrip } from '../src/logbook/trips/tripStore';
 import { getRuntime } from '../src/runtime/runtime';
 
 export function addVehicle(logbook: Logbook, fields = {}) {

@@ -1,7 +1,7 @@
 import type { Trip } from '../src/domain/trip';
 import type { Logbook } from '../src/logbook/logbook';
-import { findOrCreatePartner } from '../src/logbook/partners';
-import { savePlainRecord } from '../src/logbook/records';
+import { findOrCreatePartner } from '../src/logbook/records/partners';
+import { savePlainRecord } from '../src/logbook/records/records';
 import { addTrip } from './fixtures';
 import { buildRoute, CLIENT, HOME } from './routeFixtures';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createSignedInDevice } from '../dev/createSignedInDevice';
 import { encodeRoute } from '../src/domain/route';
 import type { Trip } from '../src/domain/trip';
-import { listChangeLogEntries } from '../src/logbook/changeLog';
+import { listChangeLogEntries } from '../src/logbook/trips/changeLog';
 import type { Logbook } from '../src/logbook/logbook';
 import { updatePreferences } from '../src/logbook/preferences';
 import { addCompany, addTrip, addVehicle } from './fixtures';

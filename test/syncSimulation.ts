@@ -5,9 +5,15 @@ import { convertKmToTenths, type Trip } from '../src/domain/trip';
 import { LogbookError } from '../src/logbook/errors';
 import type { Logbook } from '../src/logbook/logbook';
 import { hasUnsentTripChange } from '../src/logbook/outbox';
-import { findOrCreatePartner } from '../src/logbook/partners';
-import { appendTripNote, deleteTrip, editTrip, finaliseTrip, markTripReviewed } from '../src/logbook/tripCommands';
-import { listMergeOptions, mergeTrips, splitTrip } from '../src/logbook/tripReplacements';
+import { findOrCreatePartner } from '../src/logbook/records/partners';
+import {
+  appendTripNote,
+  deleteTrip,
+  editTrip,
+  finaliseTrip,
+  markTripReviewed,
+} from '../src/logbook/trips/tripCommands';
+import { listMergeOptions, mergeTrips, splitTrip } from '../src/logbook/trips/tripReplacements';
 import { addTrip } from './fixtures';
 import { answerWithError, dropRequest, dropResponse, runDuringRequest } from './networkFaults';
 import { TEST_ROUTE, type SyncTestDevice } from './signedInDevice';

@@ -6,7 +6,7 @@ import { DEFAULT_EXPORT_SWITCHES, type ExportOptions } from '../../src/exports/e
 import { getCalendarPeriod } from '../../src/domain/periods';
 import { createI18n } from '../../src/i18n/createI18n';
 import { getToday, openLogbook } from '../../src/logbook/logbook';
-import { listPlainRecords } from '../../src/logbook/records';
+import { listPlainRecords } from '../../src/logbook/records/records';
 import { addDemoRecords } from '../demo/addDemoRecords';
 import { createChromiumPrint } from '../fakes/chromiumPrint';
 import { createNodeServices } from '../fakes/createNodeServices';

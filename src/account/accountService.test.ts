@@ -15,9 +15,9 @@ import {
 import { createDevicePair, createEmail, createOnboardedDevice, type SyncTestDevice } from '../../test/signedInDevice';
 import { waitUntil } from '../../test/waitUntil';
 import { createApiClient } from '../api/apiClient';
-import { readDraft, writeDraft } from '../logbook/draftStore';
+import { readDraft, writeDraft } from '../logbook/trips/draftStore';
 import { countUnsentChanges } from '../logbook/outbox';
-import { findTrip } from '../logbook/tripStore';
+import { findTrip } from '../logbook/trips/tripStore';
 import { getRuntime } from '../runtime/runtime';
 import { addPendingDeletion } from './pendingDeletions';
 import { createTokenStore } from './tokenStore';

@@ -3,7 +3,7 @@ import type { ApiClient } from '../api/apiClient';
 import { hasApiErrorCode } from '../api/apiError';
 import { getEntitlement } from '../logbook/entitlement';
 import type { Logbook } from '../logbook/logbook';
-import { storeAccount } from '../logbook/pulledRecords';
+import { storeAccount } from '../logbook/sync/pulledRecords';
 import type { BillingService, Product, ProductId, Purchase } from '../services/billing';
 import { findPendingPurchase, storePendingPurchase } from './pendingPurchase';
 

@@ -3,7 +3,7 @@ import deburr from 'lodash/deburr';
 import { findDatevViolations } from '../domain/datevAccounts';
 import type { DateRange } from '../domain/periods';
 import type { Company } from '../domain/records';
-import { markTripsDatevExported } from '../logbook/datevHistory';
+import { markTripsDatevExported } from '../logbook/reports/datevHistory';
 import type { Logbook } from '../logbook/logbook';
 import type { ExportFile } from '../services/files';
 import type { Services } from '../services/services';

@@ -1,7 +1,7 @@
 import { addFinalisedTrip, exportText, parseCsv, runExport } from '../../test/exportFixtures';
 import { createTestDevice } from '../../test/fixtures';
-import { findPlainRecord, savePlainRecord } from '../logbook/records';
-import { appendTripNote, finaliseTrip } from '../logbook/tripCommands';
+import { findPlainRecord, savePlainRecord } from '../logbook/records/records';
+import { appendTripNote, finaliseTrip } from '../logbook/trips/tripCommands';
 
 let device;
 

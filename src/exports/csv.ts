@@ -3,8 +3,8 @@ import { getTripDocumentNumber } from '../domain/documentNumbers';
 import { getEndTime, getStartTime } from '../domain/localTime';
 import { convertKmToTenths } from '../domain/trip';
 import { getTripEndLabel } from '../domain/tripEnds';
-import { getReportChanges } from '../logbook/reportChanges';
-import type { DetailedReportTrip } from '../logbook/reportTrips';
+import { getReportChanges } from '../logbook/reports/reportChanges';
+import type { DetailedReportTrip } from '../logbook/reports/reportTrips';
 import type { DocumentContext } from './documentContext';
 import { formatDecimal } from './documentFormat';
 

@@ -1,8 +1,8 @@
 import type { i18n, TFunction } from 'i18next';
 import type { Company } from '../domain/records';
 import type { Logbook } from '../logbook/logbook';
-import { findPlainRecord } from '../logbook/records';
-import { listDetailedReportTrips, type DetailedReportTrip } from '../logbook/reportTrips';
+import { findPlainRecord } from '../logbook/records/records';
+import { listDetailedReportTrips, type DetailedReportTrip } from '../logbook/reports/reportTrips';
 import { createDocumentFormat, type DocumentFormat } from './documentFormat';
 import type { ExportOptions } from './exportOptions';
 import { createTripSelector, type TripSelector } from './tripSelection';

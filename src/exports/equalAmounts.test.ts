@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import sum from 'lodash/sum';
 import { addFinalisedTrip, exportText, getPageTexts, parseCsv, parseDatev, runExport } from '../../test/exportFixtures';
 import { addCompany, addVehicle, createTestDevice } from '../../test/fixtures';
-import { getOverview } from '../logbook/overview';
-import { saveRatePeriod } from '../logbook/rateCommands';
+import { getOverview } from '../logbook/reports/overview';
+import { saveRatePeriod } from '../logbook/records/rateCommands';
 
 const RANGE = { from: '2026-11-01', to: '2027-01-31' };
 

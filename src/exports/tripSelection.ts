@@ -1,8 +1,8 @@
 import countBy from 'lodash/countBy';
 import { sumTrips, type Totals } from '../domain/totals';
-import { getDatevExportedTripIds } from '../logbook/datevHistory';
+import { getDatevExportedTripIds } from '../logbook/reports/datevHistory';
 import type { Logbook } from '../logbook/logbook';
-import { listReportTrips, type ReportTrip } from '../logbook/reportTrips';
+import { listReportTrips, type ReportTrip } from '../logbook/reports/reportTrips';
 import { isAccountingFormat, type ExportOptions } from './exportOptions';
 
 export type ExclusionReason =

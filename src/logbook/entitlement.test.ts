@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import times from 'lodash/times';
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import { getEntitlement, storeAccountPlan } from './entitlement';
-import { deleteTrip } from './tripCommands';
+import { deleteTrip } from './trips/tripCommands';
 
 test('the twentieth trip uses up the free limit', async () => {
   const { logbook } = await createTestDevice();

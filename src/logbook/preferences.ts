@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { readValue, writeValue, type StoredValue } from '../db/keyValue';
 import type { Company, Vehicle } from '../domain/records';
 import { commitChange, type Logbook } from './logbook';
-import { listPlainRecords } from './records';
+import { listPlainRecords } from './records/records';
 
 const preferencesSchema = z.object({
   autoDetect: z.boolean().default(true),

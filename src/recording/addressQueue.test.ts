@@ -1,8 +1,8 @@
 import { addTrip, createTestDevice } from '../../test/fixtures';
 import type { Trip } from '../domain/trip';
-import { listChangeLogEntries } from '../logbook/changeLog';
-import { editTrip } from '../logbook/tripCommands';
-import { getTrip } from '../logbook/tripStore';
+import { listChangeLogEntries } from '../logbook/trips/changeLog';
+import { editTrip } from '../logbook/trips/tripCommands';
+import { getTrip } from '../logbook/trips/tripStore';
 import { LOOKUP_TIMEOUT_MS } from './addressQueue';
 
 const END_ADDRESS = 'Hafenweg 22, 48155 Münster';

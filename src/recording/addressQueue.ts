@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import round from 'lodash/round';
 import type { Logbook } from '../logbook/logbook';
-import { fillMissingAddress, listMissingAddresses, type MissingAddress } from '../logbook/missingAddresses';
+import { fillMissingAddress, listMissingAddresses, type MissingAddress } from '../logbook/trips/missingAddresses';
 import type { Services } from '../services/services';
 
 export const LOOKUP_TIMEOUT_MS = 10_000;

@@ -4,10 +4,10 @@ import { replayDrive } from '../../dev/drives/replayDrive';
 import { addCompany, addVehicle } from '../../test/fixtures';
 import { createRecordingDevice } from '../../test/recordingDevice';
 import { decodeRoute } from '../domain/route';
-import { listChangeLogEntries } from '../logbook/changeLog';
+import { listChangeLogEntries } from '../logbook/trips/changeLog';
 import { getEntitlement } from '../logbook/entitlement';
 import { updatePreferences } from '../logbook/preferences';
-import { deleteTrip, editTrip } from '../logbook/tripCommands';
+import { deleteTrip, editTrip } from '../logbook/trips/tripCommands';
 
 describe('a detected drive', () => {
   test('acceptance check 1: 3 km become a draft with addresses and a duration, and use one free trip', async () => {

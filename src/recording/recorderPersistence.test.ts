@@ -4,7 +4,7 @@ import { createRecordingDevice } from '../../test/recordingDevice';
 import { decodeRoute } from '../domain/route';
 import { getEntitlement } from '../logbook/entitlement';
 import { hasUnsentTripChange } from '../logbook/outbox';
-import { deleteTrip } from '../logbook/tripCommands';
+import { deleteTrip } from '../logbook/trips/tripCommands';
 import { deleteWorkspaceData } from '../runtime/workspace';
 import { deleteRecordingDatabase } from './recordingDatabase';
 

@@ -18,8 +18,8 @@ import {
   saveRecordedTrip,
   writeCheckpoint,
   type TripRecording,
-} from '../logbook/recordedTrips';
-import { findTrip } from '../logbook/tripStore';
+} from '../logbook/trips/recordedTrips';
+import { findTrip } from '../logbook/trips/tripStore';
 import type { EndedTrip } from './recorderState';
 import { copyWaypoints, deleteOtherWaypoints, listWaypoints } from './recordingDatabase';
 import type { RecordingStep } from './recordingStep';

@@ -8,7 +8,7 @@ import { createSessionStore, type SessionState } from '../account/sessionStore';
 import { createTokenStore } from '../account/tokenStore';
 import type { Account } from '../api/apiClient';
 import { createI18n } from '../i18n/createI18n';
-import { storeAccount } from '../logbook/pulledRecords';
+import { storeAccount } from '../logbook/sync/pulledRecords';
 import type { Services } from '../services/services';
 import { createMountCounter, type MountCounter } from './mountCounter';
 import { closeWorkspace, deleteWorkspaceData, openWorkspace, type Workspace } from './workspace';

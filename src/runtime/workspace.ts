@@ -4,7 +4,7 @@ import type { SessionUser } from '../account/sessionStore';
 import { createSubscriptionManager, type SubscriptionManager } from '../account/subscriptionManager';
 import type { ApiClient } from '../api/apiClient';
 import { openLogbook, type Logbook } from '../logbook/logbook';
-import { startReviewReminder } from '../logbook/reviewReminder';
+import { startReviewReminder } from '../logbook/review/reviewReminder';
 import { createRecorder, type Recorder } from '../recording/recorder';
 import { deleteRecordingDatabase } from '../recording/recordingDatabase';
 import type { Services } from '../services/services';

@@ -14,11 +14,11 @@ import { waitUntil } from '../../test/waitUntil';
 import { COLLECTIONS } from '../api/wireFormat';
 import { decodeRoute } from '../domain/route';
 import type { Trip } from '../domain/trip';
-import { commitDraft } from '../logbook/draftCommands';
+import { commitDraft } from '../logbook/trips/draftCommands';
 import { countUnsentChanges, hasUnsentTripChange } from '../logbook/outbox';
-import { hasOverlappingTrip } from '../logbook/overlaps';
-import { editTrip, markTripReviewed } from '../logbook/tripCommands';
-import { getTrip } from '../logbook/tripStore';
+import { hasOverlappingTrip } from '../logbook/trips/overlaps';
+import { editTrip, markTripReviewed } from '../logbook/trips/tripCommands';
+import { getTrip } from '../logbook/trips/tripStore';
 import { pullCollections } from './pull';
 import { getTripSyncState } from './syncStatus';
 

@@ -2,8 +2,8 @@ import sumBy from 'lodash/sumBy';
 import type { ApiClient, Page } from '../api/apiClient';
 import type { Collection, SyncedRecords } from '../api/wireFormat';
 import type { Logbook } from '../logbook/logbook';
-import { storeAccount, storePage } from '../logbook/pulledRecords';
-import { getCursor } from '../logbook/pullState';
+import { storeAccount, storePage } from '../logbook/sync/pulledRecords';
+import { getCursor } from '../logbook/sync/pullState';
 import type { PullProgress } from './syncStatus';
 
 /** Storing a page blocks the JavaScript thread, and a trip costs about four times as much as another record. */

@@ -2,7 +2,7 @@ import type { SyncedRecords } from '../api/wireFormat';
 import { upsertRecord } from '../db/table';
 import { plainTables, type PlainCollection, type PlainRecords } from '../db/tables';
 import { hasChangedSince, removeOutboxRow } from '../logbook/outbox';
-import { findPlainRecord } from '../logbook/records';
+import { findPlainRecord } from '../logbook/records/records';
 import { pushOutboxRows, type PushContext } from './pushContext';
 
 /** The server decides by `updatedAt` and returns the winner, which replaces the local record. */

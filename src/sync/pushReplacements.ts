@@ -7,8 +7,8 @@ import {
   listPendingReplacements,
   rebaseReplacement,
   type PendingReplacement,
-} from '../logbook/pendingReplacements';
-import { revertReplacement } from '../logbook/revertReplacement';
+} from '../logbook/sync/pendingReplacements';
+import { revertReplacement } from '../logbook/sync/revertReplacement';
 import { tolerateRecordError, type PushContext } from './pushContext';
 import { receiveConflict } from './pushTrips';
 

@@ -1,8 +1,8 @@
 import { ApiError } from '../api/apiError';
 import { decodeTripSet, PLAIN_COLLECTIONS, type TripSet } from '../api/wireFormat';
 import type { OutboxRow } from '../logbook/outbox';
-import { findTripCopy, isTrip, listTripCopies } from '../logbook/tripCopies';
-import { acknowledgeTrip, isOnHold, resolveTripConflict } from '../logbook/tripConflicts';
+import { findTripCopy, isTrip, listTripCopies } from '../logbook/sync/tripCopies';
+import { acknowledgeTrip, isOnHold, resolveTripConflict } from '../logbook/sync/tripConflicts';
 import { pullCollections } from './pull';
 import { pushOutboxRows, type ApplyResponse, type PushContext } from './pushContext';
 

@@ -4,11 +4,11 @@ import { dropResponse, interceptNextRequest, recordRequests, runDuringRequest } 
 import { createDevicePair, listNotAppliedValues, syncInOrder, type SyncTestDevice } from '../../test/signedInDevice';
 import { readSyncedState } from '../../test/syncedState';
 import type { Trip } from '../domain/trip';
-import { writeDraft } from '../logbook/draftStore';
+import { writeDraft } from '../logbook/trips/draftStore';
 import { countUnsentChanges } from '../logbook/outbox';
-import { deleteTrip, editTrip, finaliseTrip, markTripReviewed } from '../logbook/tripCommands';
-import { mergeTrips, splitTrip } from '../logbook/tripReplacements';
-import { getTrip } from '../logbook/tripStore';
+import { deleteTrip, editTrip, finaliseTrip, markTripReviewed } from '../logbook/trips/tripCommands';
+import { mergeTrips, splitTrip } from '../logbook/trips/tripReplacements';
+import { getTrip } from '../logbook/trips/tripStore';
 
 const REVIEWED = { status: 'reviewed', category: 'private' } as const;
 

@@ -12,7 +12,7 @@ import { createDevicePair, createOnboardedDevice, type SyncTestDevice } from '..
 import { waitUntil } from '../../test/waitUntil';
 import { countUnsentChanges } from '../logbook/outbox';
 import { updatePreferences } from '../logbook/preferences';
-import { findTrip } from '../logbook/tripStore';
+import { findTrip } from '../logbook/trips/tripStore';
 import { getBackoffDelayMs } from './backoff';
 import { getTripSyncState } from './syncStatus';
 

@@ -5,7 +5,7 @@ import { ApiError } from '../api/apiError';
 import type { Logbook } from '../logbook/logbook';
 import { countUnsentChanges } from '../logbook/outbox';
 import { restoreTripDefaults } from '../logbook/preferences';
-import { isRestored, markRestored } from '../logbook/pullState';
+import { isRestored, markRestored } from '../logbook/sync/pullState';
 import type { Services } from '../services/services';
 import { getBackoffDelayMs } from './backoff';
 import { subscribeToRevisions } from './revisionSocket';

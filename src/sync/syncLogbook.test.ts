@@ -11,15 +11,15 @@ import {
 } from '../../test/networkFaults';
 import { createDevicePair, createOnboardedDevice, signInTestDevice, syncInOrder } from '../../test/signedInDevice';
 import { readSyncedState } from '../../test/syncedState';
-import { appendChangeLogEntry } from '../logbook/changeLog';
+import { appendChangeLogEntry } from '../logbook/trips/changeLog';
 import { getEntitlement } from '../logbook/entitlement';
 import { commitChange, type Logbook } from '../logbook/logbook';
 import { countUnsentChanges, hasUnsentTripChange } from '../logbook/outbox';
-import { findOrCreatePartner } from '../logbook/partners';
+import { findOrCreatePartner } from '../logbook/records/partners';
 import { findTripDefaults } from '../logbook/preferences';
-import { getCursor } from '../logbook/pullState';
-import { findPlainRecord, savePlainRecord } from '../logbook/records';
-import { deleteTrip, editTrip } from '../logbook/tripCommands';
+import { getCursor } from '../logbook/sync/pullState';
+import { findPlainRecord, savePlainRecord } from '../logbook/records/records';
+import { deleteTrip, editTrip } from '../logbook/trips/tripCommands';
 import type { PullProgress } from './syncStatus';
 
 let api: FakeApi;

@@ -2,7 +2,7 @@ import type { ApiClient } from '../api/apiClient';
 import type { ApiError } from '../api/apiError';
 import { COLLECTIONS, PLAIN_COLLECTIONS } from '../api/wireFormat';
 import type { Logbook } from '../logbook/logbook';
-import { removeSupersededParts } from '../logbook/supersededParts';
+import { removeSupersededParts } from '../logbook/sync/supersededParts';
 import { pullCollections } from './pull';
 import { pushChangeLogEntries } from './pushChangeLog';
 import type { PushContext } from './pushContext';

@@ -3,13 +3,13 @@ import { addTrip } from '../../test/fixtures';
 import { dropResponse, interceptNextRequest, recordRequests, runDuringRequest } from '../../test/networkFaults';
 import { createDevicePair, listNotAppliedValues, syncInOrder } from '../../test/signedInDevice';
 import type { Trip } from '../domain/trip';
-import { readDraft, writeDraft } from '../logbook/draftStore';
+import { readDraft, writeDraft } from '../logbook/trips/draftStore';
 import { commitChange, type Logbook } from '../logbook/logbook';
 import { countUnsentChanges } from '../logbook/outbox';
-import { findOrCreatePartner } from '../logbook/partners';
-import { appendTripNote, deleteTrip, editTrip, finaliseTrip, markTripReviewed } from '../logbook/tripCommands';
-import { findTrip, getTrip, writeTrip } from '../logbook/tripStore';
-import { listChangeLogEntries } from '../logbook/changeLog';
+import { findOrCreatePartner } from '../logbook/records/partners';
+import { appendTripNote, deleteTrip, editTrip, finaliseTrip, markTripReviewed } from '../logbook/trips/tripCommands';
+import { findTrip, getTrip, writeTrip } from '../logbook/trips/tripStore';
+import { listChangeLogEntries } from '../logbook/trips/changeLog';
 
 const REVIEWED = { status: 'reviewed', category: 'private' } as const;
 

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { addFinalisedTrip, decodeWindows1252, parseDatev, runExport } from '../../../test/exportFixtures';
 import { createTestDevice } from '../../../test/fixtures';
 import { getTripDocumentNumber } from '../../domain/documentNumbers';
-import { savePlainRecord } from '../../logbook/records';
+import { savePlainRecord } from '../../logbook/records/records';
 
 let device;
 

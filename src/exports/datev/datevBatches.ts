@@ -3,7 +3,7 @@ import { getTripDocumentNumber } from '../../domain/documentNumbers';
 import { formatWallClock } from '../../domain/localTime';
 import { isDateInRange, type DateRange } from '../../domain/periods';
 import type { Company, LocalDate } from '../../domain/records';
-import type { DetailedReportTrip } from '../../logbook/reportTrips';
+import type { DetailedReportTrip } from '../../logbook/reports/reportTrips';
 import type { Clock } from '../../services/clock';
 import { quoteField } from '../csv';
 import type { DocumentContext } from '../documentContext';

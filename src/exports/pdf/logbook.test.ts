@@ -1,10 +1,10 @@
 import range from 'lodash/range';
 import { addFinalisedTrip, exportText, getPageTexts } from '../../../test/exportFixtures';
 import { addCompany, addVehicle, createTestDevice } from '../../../test/fixtures';
-import { appendChangeLogEntry } from '../../logbook/changeLog';
-import { addOdometerReading } from '../../logbook/odometer';
-import { savePlainRecord } from '../../logbook/records';
-import { appendTripNote, editTrip, finaliseTrip } from '../../logbook/tripCommands';
+import { appendChangeLogEntry } from '../../logbook/trips/changeLog';
+import { addOdometerReading } from '../../logbook/records/odometer';
+import { savePlainRecord } from '../../logbook/records/records';
+import { appendTripNote, editTrip, finaliseTrip } from '../../logbook/trips/tripCommands';
 
 let device;
 let logbook;

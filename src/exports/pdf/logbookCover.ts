@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { sumTrips } from '../../domain/totals';
-import { summariseCommutes } from '../../logbook/commutes';
+import { summariseCommutes } from '../../logbook/reports/commutes';
 import type { DocumentContext } from '../documentContext';
 import { createSpacer, layOutParagraphs, layOutRow, layOutTextRow, type Block, type Paragraph } from './blocks';
 import { groupTripsWithShares, layOutCategoryTotals, TOTALS_COLUMNS } from './logbookTotals';

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import { calculateShares, CLASSIFIED_CATEGORIES, sumTrips } from '../../domain/totals';
-import type { DetailedReportTrip } from '../../logbook/reportTrips';
+import type { DetailedReportTrip } from '../../logbook/reports/reportTrips';
 import type { DocumentContext } from '../documentContext';
 import { layOutTextRow, type Block } from './blocks';
 

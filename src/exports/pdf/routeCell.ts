@@ -1,5 +1,5 @@
 import { getTripEndLabel } from '../../domain/tripEnds';
-import type { DetailedReportTrip } from '../../logbook/reportTrips';
+import type { DetailedReportTrip } from '../../logbook/reports/reportTrips';
 import type { Paragraph } from './blocks';
 
 /** Prints addresses, not the names of saved locations, since the reader does not know where "Home" is. */

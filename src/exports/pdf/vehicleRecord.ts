@@ -5,9 +5,9 @@ import { getDateInZone } from '../../domain/localTime';
 import type { OdometerGap, TripOdometer } from '../../domain/odometer';
 import { isDateInRange } from '../../domain/periods';
 import type { Vehicle } from '../../domain/records';
-import { getVehicleOdometer } from '../../logbook/odometer';
-import { listPlainRecords } from '../../logbook/records';
-import type { DetailedReportTrip } from '../../logbook/reportTrips';
+import { getVehicleOdometer } from '../../logbook/records/odometer';
+import { listPlainRecords } from '../../logbook/records/records';
+import type { DetailedReportTrip } from '../../logbook/reports/reportTrips';
 import type { DocumentContext } from '../documentContext';
 
 export interface NumberedTrip {

@@ -6,7 +6,7 @@ import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useToday } from '../../hooks/useToday';
 import { resolveLanguage } from '../../i18n/createI18n';
 import { findTripDefaults } from '../../logbook/preferences';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 
 export interface ExportFormValues extends ExportOptions {
   range: Period;

@@ -11,7 +11,7 @@ import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbook } from '../../hooks/useRuntime';
 import { getEntitlement } from '../../logbook/entitlement';
-import { fillOdometerGap } from '../../logbook/odometerGaps';
+import { fillOdometerGap } from '../../logbook/records/odometerGaps';
 import { useLocalDateFormat } from './useLocalDateFormat';
 
 export function GapCard({ vehicleId, gap }: { vehicleId: string; gap: OdometerGap }) {

@@ -13,7 +13,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLogbook } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { translateNumberInputError } from '../../i18n/inputErrors';
-import { addOdometerReading } from '../../logbook/odometer';
+import { addOdometerReading } from '../../logbook/records/odometer';
 
 export function ReadingForm({ vehicleId, calculatedKm }: { vehicleId: string; calculatedKm: number }) {
   const { t } = useTranslation();

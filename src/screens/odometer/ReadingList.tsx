@@ -8,7 +8,7 @@ import type { OdometerReading } from '../../domain/records';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbook } from '../../hooks/useRuntime';
-import { deleteOdometerReading } from '../../logbook/odometer';
+import { deleteOdometerReading } from '../../logbook/records/odometer';
 import { useLocalDateFormat } from './useLocalDateFormat';
 
 export function ReadingList({ readings }: { readings: OdometerReading[] }) {

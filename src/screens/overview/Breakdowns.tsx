@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Metric } from '../../components/Metric';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFormat } from '../../hooks/useFormat';
-import type { Overview } from '../../logbook/overview';
+import type { Overview } from '../../logbook/reports/overview';
 import { CommuteCard } from './CommuteCard';
 import { TotalKm } from './TotalKm';
 import { VehicleShareRow } from './VehicleShareRow';

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { calculateCategoryPercentages, CLASSIFIED_CATEGORIES } from '../../domain/totals';
 import { useFormat } from '../../hooks/useFormat';
-import type { Overview } from '../../logbook/overview';
+import type { Overview } from '../../logbook/reports/overview';
 import { CATEGORY_CLASS_NAMES } from './categoryColors';
 import { KilometreGraph } from './KilometreGraph';
 import { TotalKm } from './TotalKm';

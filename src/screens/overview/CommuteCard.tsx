@@ -8,7 +8,7 @@ import { Metric } from '../../components/Metric';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbook, useServices } from '../../hooks/useRuntime';
-import { confirmCommuteDistance, type CompanyCommutes } from '../../logbook/commutes';
+import { confirmCommuteDistance, type CompanyCommutes } from '../../logbook/reports/commutes';
 
 function AmountTile({ label, amountCents, isKey }: { label: string; amountCents: number; isKey?: boolean }) {
   const { formatCents } = useFormat();

@@ -6,7 +6,7 @@ import type { DateRange, GraphUnit } from '../../domain/periods';
 import { CLASSIFIED_CATEGORIES } from '../../domain/totals';
 import { useFormat } from '../../hooks/useFormat';
 import type { Formatter } from '../../i18n/createFormatter';
-import type { GraphBar, Overview } from '../../logbook/overview';
+import type { GraphBar, Overview } from '../../logbook/reports/overview';
 import { usePeriodLabel } from '../reports/usePeriodLabel';
 import { CATEGORY_CLASS_NAMES } from './categoryColors';
 

@@ -6,7 +6,7 @@ import { BUSINESS_ASSET_SHARE_PERCENT } from '../../domain/amounts';
 import type { Vehicle } from '../../domain/records';
 import { calculateCategoryPercentages, CLASSIFIED_CATEGORIES } from '../../domain/totals';
 import { useFormat } from '../../hooks/useFormat';
-import type { RecordTotals } from '../../logbook/overview';
+import type { RecordTotals } from '../../logbook/reports/overview';
 import { CATEGORY_CLASS_NAMES } from './categoryColors';
 
 export function VehicleShareRow({ record: vehicle, totals, categories }: RecordTotals<Vehicle>) {

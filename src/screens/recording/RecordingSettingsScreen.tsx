@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { OptionRow } from '../../components/OptionRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { StackScreen } from '../../components/StackScreen';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -17,8 +18,7 @@ import { useRecordingStatus } from '../../hooks/useRecordingStatus';
 import { useLogbook, useServices } from '../../hooks/useRuntime';
 import { getToday, type Logbook } from '../../logbook/logbook';
 import { findTripDefaults, getPreferences, updatePreferences, type Preferences } from '../../logbook/preferences';
-import { listPlainRecords } from '../../logbook/records';
-import { OptionRow } from './OptionRow';
+import { listPlainRecords } from '../../logbook/records/records';
 import { PERMISSION_ICONS, translatePermissionState } from './permissionTexts';
 import { RecordingBanner } from './RecordingBanner';
 

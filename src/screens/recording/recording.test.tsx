@@ -5,7 +5,7 @@ import { replayDrive } from '../../../dev/drives/replayDrive';
 import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { createRecordingDevice } from '../../../test/recordingDevice';
 import { renderAppOffline } from '../../../test/renderApp';
-import { findAndPress } from '../../../test/tripDetailSteps';
+import { findAndPress } from '../../../test/screenSteps';
 import { getPreferences, updatePreferences } from '../../logbook/preferences';
 
 test('acceptance check 7: the notification about an unsaved drive opens the paywall at a cold start', async () => {

@@ -13,7 +13,7 @@ import { findDatevViolations } from '../../domain/datevAccounts';
 import type { Company } from '../../domain/records';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { findTripDefaults } from '../../logbook/preferences';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ArchivedRecords } from './ArchivedRecords';
 

@@ -7,7 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { StackScreen } from '../../components/StackScreen';
 import { formatPosition } from '../../domain/tripEnds';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listFrequentDestinations, type LocationCandidate } from '../../logbook/savedLocations';
+import { listFrequentDestinations, type LocationCandidate } from '../../logbook/records/savedLocations';
 
 /** The first step of a new saved location, if no trip has supplied its position. */
 export function DestinationPicker({ onSelect }: { onSelect(destination: LocationCandidate): void }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useLogbook } from '../../hooks/useRuntime';
-import { createPartner, updateRecord } from '../../logbook/recordCommands';
-import { findPlainRecord } from '../../logbook/records';
-import { createPartnerSchema } from '../../logbook/recordSchemas';
+import { createPartner, updateRecord } from '../../logbook/records/recordCommands';
+import { findPlainRecord } from '../../logbook/records/records';
+import { createPartnerSchema } from '../../logbook/records/recordSchemas';
 import type { StackScreenProps } from '../../navigation/routes';
 import { RecordActions } from './RecordActions';
 import { RecordField } from './RecordField';

@@ -11,7 +11,7 @@ import { SearchField } from '../../components/SearchField';
 import { StackScreen } from '../../components/StackScreen';
 import { LIST_CONTENT_STYLE } from '../../constants/theme';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listPartnersByState } from '../../logbook/recordQueries';
+import { listPartnersByState } from '../../logbook/records/recordQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ArchivedRecords } from './ArchivedRecords';
 

@@ -13,7 +13,7 @@ import {
   canArchiveRecord,
   restoreRecord,
   type ArchivableCollection,
-} from '../../logbook/recordCommands';
+} from '../../logbook/records/recordCommands';
 
 interface RecordActionsProps {
   collection: ArchivableCollection;

@@ -10,14 +10,14 @@ import type { SavedLocation } from '../../domain/records';
 import { formatPosition } from '../../domain/tripEnds';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook } from '../../hooks/useRuntime';
-import { createSavedLocationSchema, LOCATION_KINDS } from '../../logbook/recordSchemas';
+import { createSavedLocationSchema, LOCATION_KINDS } from '../../logbook/records/recordSchemas';
 import {
   createSavedLocation,
   DEFAULT_RADIUS_METERS,
   deleteSavedLocation,
   updateSavedLocation,
   type LocationCandidate,
-} from '../../logbook/savedLocations';
+} from '../../logbook/records/savedLocations';
 import { RecordField } from './RecordField';
 import { RecordFormScreen } from './RecordFormScreen';
 import { useRecordForm } from './useRecordForm';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { SavedLocation } from '../../domain/records';
 import { useLogbook } from '../../hooks/useRuntime';
-import { findPlainRecord } from '../../logbook/records';
-import { findLocationAtTripEnd, type LocationCandidate } from '../../logbook/savedLocations';
+import { findPlainRecord } from '../../logbook/records/records';
+import { findLocationAtTripEnd, type LocationCandidate } from '../../logbook/records/savedLocations';
 import type { StackScreenProps } from '../../navigation/routes';
 import { DestinationPicker } from './DestinationPicker';
 import { SavedLocationForm } from './SavedLocationForm';

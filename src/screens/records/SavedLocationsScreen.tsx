@@ -8,7 +8,7 @@ import { StackScreen } from '../../components/StackScreen';
 import { LOCATION_ICONS } from '../../constants/icons';
 import { formatPosition } from '../../domain/tripEnds';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listSavedLocations } from '../../logbook/savedLocations';
+import { listSavedLocations } from '../../logbook/records/savedLocations';
 import type { StackScreenProps } from '../../navigation/routes';
 
 export function SavedLocationsScreen({ navigation }: StackScreenProps<'SavedLocations'>) {

@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Metric } from '../../components/Metric';
 import { Touchable } from '../../components/Touchable';
 import { useFormat } from '../../hooks/useFormat';
-import type { VehicleWithOdometer } from '../../logbook/recordQueries';
+import type { VehicleWithOdometer } from '../../logbook/records/recordQueries';
 
 interface VehicleCardProps {
   vehicle: VehicleWithOdometer;

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { StackScreen } from '../../components/StackScreen';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { findTripDefaults } from '../../logbook/preferences';
-import { listVehiclesWithOdometer } from '../../logbook/recordQueries';
+import { listVehiclesWithOdometer } from '../../logbook/records/recordQueries';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ArchivedRecords } from './ArchivedRecords';
 import { VehicleCard } from './VehicleCard';

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { addTrip, addVehicle, createTestDevice, type TestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { findAndPress, typeText } from '../../../test/tripDetailSteps';
+import { findAndPress, typeText } from '../../../test/screenSteps';
 import { findTripDefaults } from '../../logbook/preferences';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 
 async function openSettingsRows(device: TestDevice, ...rowNames: (string | RegExp)[]) {
   await renderApp(device);

@@ -13,11 +13,11 @@ import { requiredTextSchema, type Draft } from '../../domain/tripForm';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook } from '../../hooks/useRuntime';
 import { translateTripViolation } from '../../i18n/inputErrors';
-import { commitDraft } from '../../logbook/draftCommands';
-import { writeDraft } from '../../logbook/draftStore';
+import { commitDraft } from '../../logbook/trips/draftCommands';
+import { writeDraft } from '../../logbook/trips/draftStore';
 import type { Logbook } from '../../logbook/logbook';
-import type { CategoryChoice } from '../../logbook/reviewCommands';
-import { findTripListEntry } from '../../logbook/tripList';
+import type { CategoryChoice } from '../../logbook/review/reviewCommands';
+import { findTripListEntry } from '../../logbook/trips/tripList';
 import { PartnerField } from '../tripDetail/PartnerField';
 import { TripCaption } from './TripCaption';
 

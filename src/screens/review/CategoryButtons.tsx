@@ -7,7 +7,7 @@ import { CATEGORY_ICONS } from '../../constants/icons';
 import { NARROW_WINDOW_WIDTH } from '../../constants/theme';
 import { CLASSIFIED_CATEGORIES } from '../../domain/totals';
 import { useTheme } from '../../hooks/useTheme';
-import type { CategoryChoice } from '../../logbook/reviewCommands';
+import type { CategoryChoice } from '../../logbook/review/reviewCommands';
 
 interface CategoryButtonsProps {
   onChoose(category: CategoryChoice['category']): void;

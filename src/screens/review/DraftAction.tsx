@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { findReviewViolations } from '../../domain/trip';
-import type { TripListEntry } from '../../logbook/tripList';
+import type { TripListEntry } from '../../logbook/trips/tripList';
 import { SuggestionRow } from './SuggestionRow';
 import type { ReviewActions } from './useReviewActions';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { getFinalisePreview } from '../../logbook/finaliseWarnings';
+import { getFinalisePreview } from '../../logbook/trips/finaliseWarnings';
 
 interface FinaliseTripsDialogProps {
   tripIds: string[];

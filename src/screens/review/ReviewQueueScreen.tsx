@@ -13,7 +13,7 @@ import {
   getReviewSummary,
   hasSeveralSuggestions,
   listReviewedTripIds,
-} from '../../logbook/reviewQueue';
+} from '../../logbook/review/reviewQueue';
 import type { StackScreenProps } from '../../navigation/routes';
 import { CategoryButtons } from './CategoryButtons';
 import { QueueTripCard } from './QueueTripCard';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Dialog } from '../../components/Dialog';
-import type { BulkResult, SkipReason } from '../../logbook/reviewCommands';
+import type { BulkResult, SkipReason } from '../../logbook/review/reviewCommands';
 import { TripCaption } from './TripCaption';
 import type { ReviewOutcome } from './useReviewActions';
 

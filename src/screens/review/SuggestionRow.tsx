@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Touchable } from '../../components/Touchable';
-import type { Suggestion } from '../../logbook/suggestions';
+import type { Suggestion } from '../../logbook/review/suggestions';
 import { formatSuggestion } from './formatSuggestion';
 
 const TEXT_CLASS_NAME = 'min-h-12 shrink grow basis-28 justify-center';

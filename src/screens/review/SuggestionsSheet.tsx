@@ -10,7 +10,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { Sheet } from '../../components/Sheet';
 import { Touchable } from '../../components/Touchable';
 import { CATEGORY_ICONS } from '../../constants/icons';
-import type { SuggestedTrip } from '../../logbook/reviewQueue';
+import type { SuggestedTrip } from '../../logbook/review/reviewQueue';
 import { formatSuggestion } from './formatSuggestion';
 import { SelectionMark } from './SelectionMark';
 import { useTripTexts, type TripTexts } from './useTripTexts';

@@ -7,8 +7,8 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { CategoryChip } from '../../components/CategoryChip';
 import { StatusBadge } from '../../components/StatusBadge';
-import type { TripListEntry } from '../../logbook/tripList';
-import type { TripSummary } from '../../logbook/tripSummaries';
+import type { TripListEntry } from '../../logbook/trips/tripList';
+import type { TripSummary } from '../../logbook/trips/tripSummaries';
 import type { TripSyncState } from '../../sync/syncStatus';
 import { formatDeadline } from './formatDeadline';
 

@@ -1,6 +1,6 @@
 import { AppText } from '../../components/AppText';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { findTripSummary } from '../../logbook/tripSummaries';
+import { findTripSummary } from '../../logbook/trips/tripSummaries';
 import { useTripTexts } from './useTripTexts';
 
 /** Identifies a trip by its start time and destination. It is empty for a deleted trip. */

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import compact from 'lodash/compact';
-import type { Suggestion } from '../../logbook/suggestions';
+import type { Suggestion } from '../../logbook/review/suggestions';
 
 /** Together the two lines name every value that accepting `suggestion` sets. */
 export function formatSuggestion(t: TFunction, suggestion: Suggestion): { summary: string; details: string } {

@@ -3,10 +3,10 @@ import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
 import { addClientVisit } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME, SUPERMARKET } from '../../../test/routeFixtures';
-import { pressButton } from '../../../test/tripDetailSteps';
+import { pressButton } from '../../../test/screenSteps';
 import type { Trip } from '../../domain/trip';
-import { readDraft, writeDraft } from '../../logbook/draftStore';
-import { getTrip } from '../../logbook/tripStore';
+import { readDraft, writeDraft } from '../../logbook/trips/draftStore';
+import { getTrip } from '../../logbook/trips/tripStore';
 
 const TO_CLIENT = buildRoute(HOME, CLIENT, '01-08T09:00');
 const FROM_CLIENT = buildRoute(CLIENT, HOME, '01-08T12:00');

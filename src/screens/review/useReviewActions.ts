@@ -5,7 +5,7 @@ import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
-import { getFinalisePreview } from '../../logbook/finaliseWarnings';
+import { getFinalisePreview } from '../../logbook/trips/finaliseWarnings';
 import {
   acceptSuggestions,
   canClassifyTrips,
@@ -15,8 +15,8 @@ import {
   undoTripChanges,
   type BulkResult,
   type CategoryChoice,
-} from '../../logbook/reviewCommands';
-import { listSuggestedTrips, type SuggestedTrip } from '../../logbook/reviewQueue';
+} from '../../logbook/review/reviewCommands';
+import { listSuggestedTrips, type SuggestedTrip } from '../../logbook/review/reviewQueue';
 
 export type ReviewOutcome = 'reviewed' | 'finalised' | 'undone';
 

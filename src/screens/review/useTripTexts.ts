@@ -4,8 +4,8 @@ import { getLegalKmTenths } from '../../domain/trip';
 import { getTripEndLabel } from '../../domain/tripEnds';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listPlainRecords } from '../../logbook/records';
-import type { TripSummary } from '../../logbook/tripSummaries';
+import { listPlainRecords } from '../../logbook/records/records';
+import type { TripSummary } from '../../logbook/trips/tripSummaries';
 
 export interface TripTexts {
   start: string;

@@ -7,10 +7,10 @@ import {
   storeLanguagePreference,
   type LanguagePreference,
 } from '../../account/languagePreference';
+import { OptionRow } from '../../components/OptionRow';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useRuntime } from '../../hooks/useRuntime';
 import { resolveLanguage } from '../../i18n/createI18n';
-import { OptionRow } from '../recording/OptionRow';
 
 export function LanguageRow() {
   const { t, i18n } = useTranslation();

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestDevice } from '../../../test/fixtures';
 import { renderAppOffline } from '../../../test/renderApp';
-import { pressButton } from '../../../test/tripDetailSteps';
+import { pressButton } from '../../../test/screenSteps';
 import { billing as productionBilling } from '../../adapters/billing';
-import { listRateHistory } from '../../logbook/rateCommands';
+import { listRateHistory } from '../../logbook/records/rateCommands';
 
 async function openSettings() {
   const device = await createTestDevice();

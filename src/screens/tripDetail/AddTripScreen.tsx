@@ -17,7 +17,7 @@ import { useLogbook, useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { getEntitlement } from '../../logbook/entitlement';
 import { LogbookError } from '../../logbook/errors';
-import { addManualTripsFromForm } from '../../logbook/manualTrips';
+import { addManualTripsFromForm } from '../../logbook/trips/manualTrips';
 import { AddressField } from './AddressField';
 import { CategoryControl } from './CategoryControl';
 import { PartnerField } from './PartnerField';

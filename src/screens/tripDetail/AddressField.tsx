@@ -5,7 +5,7 @@ import { LIMITS } from '../../domain/limits';
 import { createSearchKey } from '../../domain/text';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import type { Logbook } from '../../logbook/logbook';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 
 const MAX_SUGGESTION_COUNT = 4;
 

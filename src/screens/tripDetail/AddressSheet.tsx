@@ -11,7 +11,7 @@ import { findSavedLocation } from '../../domain/savedLocation';
 import type { Trip } from '../../domain/trip';
 import { getTripPosition, type TripEnd } from '../../domain/tripEnds';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 import { getReadOnlyProps, needsSeveralLines } from './fieldProps';
 import type { TripForm } from './useTripForm';
 

@@ -8,8 +8,8 @@ import { LIMITS } from '../../domain/limits';
 import type { Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useToast } from '../../hooks/useToast';
-import { listChangeLogEntries } from '../../logbook/changeLog';
-import { commitAppendedNote } from '../../logbook/draftCommands';
+import { listChangeLogEntries } from '../../logbook/trips/changeLog';
+import { commitAppendedNote } from '../../logbook/trips/draftCommands';
 import { EntryOrigin } from './EntryOrigin';
 import type { TripForm } from './useTripForm';
 

@@ -5,9 +5,9 @@ import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/StackScreen';
 import { LIST_CONTENT_STYLE } from '../../constants/theme';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listChangeLogEntries } from '../../logbook/changeLog';
+import { listChangeLogEntries } from '../../logbook/trips/changeLog';
 import type { Logbook } from '../../logbook/logbook';
-import { findTrip } from '../../logbook/tripStore';
+import { findTrip } from '../../logbook/trips/tripStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { ChangeLogRow } from './ChangeLogRow';
 

@@ -8,7 +8,7 @@ import { getStartDate } from '../../domain/localTime';
 import { getLegalKmTenths } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listMergeOptions, type MergeOption } from '../../logbook/tripReplacements';
+import { listMergeOptions, type MergeOption } from '../../logbook/trips/tripReplacements';
 import { TripPreviewCard } from './TripPreviewCard';
 import { TripTimeline } from './TripTimeline';
 

@@ -10,7 +10,7 @@ import { TextField } from '../../components/TextField';
 import { convertKmToTenths, getLegalKmTenths, hasOdometerDeviation, isManualTrip, type Trip } from '../../domain/trip';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { proposeOdometer } from '../../logbook/odometer';
+import { proposeOdometer } from '../../logbook/records/odometer';
 import { translateFormError } from './translateFormError';
 import type { TripForm } from './useTripForm';
 

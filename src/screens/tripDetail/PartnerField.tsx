@@ -9,8 +9,8 @@ import type { BusinessPartner } from '../../domain/records';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useLogbook } from '../../hooks/useRuntime';
-import { findOrCreatePartner } from '../../logbook/partners';
-import { getPartnerSuggestions } from '../../logbook/partnerSuggestions';
+import { findOrCreatePartner } from '../../logbook/records/partners';
+import { getPartnerSuggestions } from '../../logbook/records/partnerSuggestions';
 
 interface PartnerFieldProps extends Omit<TextFieldProps, 'label' | 'onFocus' | 'hint'> {
   /** Called when the user picks a suggestion or adds the typed name. The caller then sets `value` to the name. */

@@ -3,7 +3,7 @@ import { SelectField } from '../../components/SelectField';
 import type { Company, Vehicle } from '../../domain/records';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import type { Logbook } from '../../logbook/logbook';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 
 type Collection = 'vehicles' | 'companies';
 

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow';
 import type { Trip } from '../../domain/trip';
 import { canSplitTrip } from '../../domain/tripSplit';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listChangeLogEntries } from '../../logbook/changeLog';
+import { listChangeLogEntries } from '../../logbook/trips/changeLog';
 import type { TripActions } from './useTripActions';
 
 /** The links to the change log and the odometer, and the commands that the trip's status allows. */

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addCompany, addTrip, addVehicle, createTestDevice } from '../../../test/fixtures';
 import { renderAppOffline } from '../../../test/renderApp';
-import { enterText, openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
-import { listChangeLogEntries } from '../../logbook/changeLog';
-import { readDraft, writeDraft } from '../../logbook/draftStore';
+import { enterText, openTrip, pressButton, typeText } from '../../../test/screenSteps';
+import { listChangeLogEntries } from '../../logbook/trips/changeLog';
+import { readDraft, writeDraft } from '../../logbook/trips/draftStore';
 import { commitChange } from '../../logbook/logbook';
-import { findOrCreatePartner, searchPartners } from '../../logbook/partners';
-import { savePlainRecord } from '../../logbook/records';
-import { adoptServerCopies } from '../../logbook/tripCopies';
-import { findTrip } from '../../logbook/tripStore';
+import { findOrCreatePartner, searchPartners } from '../../logbook/records/partners';
+import { savePlainRecord } from '../../logbook/records/records';
+import { adoptServerCopies } from '../../logbook/sync/tripCopies';
+import { findTrip } from '../../logbook/trips/tripStore';
 
 /** Opens a business trip to Kranich GmbH. `prepare` runs before the app starts. */
 async function openBusinessTrip(fields = {}, prepare = (_logbook, _trip) => {}) {

@@ -12,7 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useToday } from '../../hooks/useToday';
-import { findTrip } from '../../logbook/tripStore';
+import { findTrip } from '../../logbook/trips/tripStore';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AddressSheet } from './AddressSheet';
 import { MergeSheet } from './MergeSheet';

@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import type { Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { getEntitlement } from '../../logbook/entitlement';
-import { findFinaliseWarnings } from '../../logbook/finaliseWarnings';
+import { findFinaliseWarnings } from '../../logbook/trips/finaliseWarnings';
 
 interface TripDialogProps {
   trip: Trip;

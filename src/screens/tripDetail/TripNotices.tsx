@@ -7,7 +7,7 @@ import { isManualTrip, type Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useWorkspace } from '../../hooks/useRuntime';
 import { hasUnsentTripChange } from '../../logbook/outbox';
-import { findOverlappingTrips } from '../../logbook/overlaps';
+import { findOverlappingTrips } from '../../logbook/trips/overlaps';
 import { getTripSyncState } from '../../sync/syncStatus';
 
 export function TripNotices({ trip }: { trip: Trip }) {

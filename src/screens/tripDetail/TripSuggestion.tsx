@@ -1,6 +1,6 @@
 import type { Trip } from '../../domain/trip';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { findSuggestion } from '../../logbook/suggestions';
+import { findSuggestion } from '../../logbook/review/suggestions';
 import { ReviewPrompts } from '../review/ReviewPrompts';
 import { SuggestionRow } from '../review/SuggestionRow';
 import { useReviewActions } from '../review/useReviewActions';

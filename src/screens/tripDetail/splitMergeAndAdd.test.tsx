@@ -5,7 +5,7 @@ import { addTrip, createTestDevice } from '../../../test/fixtures';
 import { renderAppOffline } from '../../../test/renderApp';
 import { saveHome } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME } from '../../../test/routeFixtures';
-import { findAndPress, openTrip, pressButton, typeText } from '../../../test/tripDetailSteps';
+import { findAndPress, openTrip, pressButton, typeText } from '../../../test/screenSteps';
 import { encodeRoute } from '../../domain/route';
 
 async function renderTrips(...tripFields) {

@@ -8,10 +8,10 @@ import { findReviewErrors, type TripFormErrors } from '../../domain/tripForm';
 import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLogbook, useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
-import { confirmDraft } from '../../logbook/draftCommands';
-import { deleteTrip, finaliseTrip, markTripReviewed, reopenTrip } from '../../logbook/tripCommands';
-import { mergeTrips } from '../../logbook/tripReplacements';
-import { getTrip } from '../../logbook/tripStore';
+import { confirmDraft } from '../../logbook/trips/draftCommands';
+import { deleteTrip, finaliseTrip, markTripReviewed, reopenTrip } from '../../logbook/trips/tripCommands';
+import { mergeTrips } from '../../logbook/trips/tripReplacements';
+import { getTrip } from '../../logbook/trips/tripStore';
 import type { TripForm } from './useTripForm';
 
 type Overlay = 'menu' | 'addresses' | 'merge' | 'finalise' | 'delete';

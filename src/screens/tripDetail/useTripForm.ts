@@ -15,9 +15,9 @@ import {
   getTripFormValues,
   type confirmDraft,
   type DraftCommitResult,
-} from '../../logbook/draftCommands';
-import { readDraft, writeDraft } from '../../logbook/draftStore';
-import { findTrip } from '../../logbook/tripStore';
+} from '../../logbook/trips/draftCommands';
+import { readDraft, writeDraft } from '../../logbook/trips/draftStore';
+import { findTrip } from '../../logbook/trips/tripStore';
 
 export type TripForm = ReturnType<typeof useTripForm>;
 

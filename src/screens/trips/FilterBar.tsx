@@ -8,7 +8,7 @@ import { SearchField } from '../../components/SearchField';
 import type { Company, Vehicle } from '../../domain/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
-import { listPlainRecords } from '../../logbook/records';
+import { listPlainRecords } from '../../logbook/records/records';
 import type { TripListPreset } from '../../navigation/routes';
 import { FilterChip } from './FilterChip';
 import type { TripFilterControls } from './useTripFilter';

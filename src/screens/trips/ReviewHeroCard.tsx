@@ -12,7 +12,7 @@ import { getReviewDaysLeft } from '../../domain/reviewDeadline';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useLogbook } from '../../hooks/useRuntime';
 import { useToday } from '../../hooks/useToday';
-import { getReviewSummary, hasSeveralSuggestions, listReviewedTripIds } from '../../logbook/reviewQueue';
+import { getReviewSummary, hasSeveralSuggestions, listReviewedTripIds } from '../../logbook/review/reviewQueue';
 import { formatDeadline } from '../review/formatDeadline';
 import type { ReviewActions } from '../review/useReviewActions';
 

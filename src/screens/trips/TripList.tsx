@@ -9,7 +9,7 @@ import { LIST_CONTENT_STYLE } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { useToday } from '../../hooks/useToday';
-import { DAYS_PER_PAGE, listTripDays, type TripDay } from '../../logbook/tripList';
+import { DAYS_PER_PAGE, listTripDays, type TripDay } from '../../logbook/trips/tripList';
 import type { ReviewActions } from '../review/useReviewActions';
 import { useTripTexts } from '../review/useTripTexts';
 import { TripRow } from './TripRow';

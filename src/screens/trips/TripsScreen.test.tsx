@@ -4,7 +4,7 @@ import { addCompany, addTrip, addVehicle, createTestDevice } from '../../../test
 import { renderApp } from '../../../test/renderApp';
 import { addClientVisit, saveHome } from '../../../test/reviewFixtures';
 import { buildRoute, CLIENT, HOME, SUPERMARKET } from '../../../test/routeFixtures';
-import { pressButton } from '../../../test/tripDetailSteps';
+import { pressButton } from '../../../test/screenSteps';
 import { storeAccountPlan } from '../../logbook/entitlement';
 
 const queryRow = (destination: string) => screen.queryByRole('button', { name: new RegExp(`to ${destination}`) });

@@ -6,7 +6,7 @@ import { TabScreen } from '../../components/TabScreen';
 import { FREE_TRIP_LIMIT } from '../../domain/entitlement';
 import { useLogbookQuery } from '../../hooks/useLogbookQuery';
 import { getEntitlement } from '../../logbook/entitlement';
-import { hasFinishedTrips } from '../../logbook/tripList';
+import { hasFinishedTrips } from '../../logbook/trips/tripList';
 import { LiveTripCard } from '../recording/LiveTripCard';
 import { RecordButton } from '../recording/RecordButton';
 import { RecordingBanner } from '../recording/RecordingBanner';

@@ -6,7 +6,7 @@ import omit from 'lodash/omit';
 import omitBy from 'lodash/omitBy';
 import { useDeferredValue, useState } from 'react';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
-import type { TripFilter } from '../../logbook/tripFilter';
+import type { TripFilter } from '../../logbook/trips/tripFilter';
 import type { TabParamList, TripListPreset } from '../../navigation/routes';
 
 type ChosenFilter = Pick<TripFilter, 'statuses' | 'vehicleId' | 'companyId'>;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLogbookQuery } from '../../../hooks/useLogbookQuery';
-import { calculateRateEffect, type RatePeriodEdit } from '../../../logbook/rateCommands';
+import { calculateRateEffect, type RatePeriodEdit } from '../../../logbook/records/rateCommands';
 
 /** Says how `edit` would change the amounts of finalised trips. */
 export function RateEffectNotice({ edit }: { edit: RatePeriodEdit }) {

@@ -17,7 +17,12 @@ import { useLogbookQuery } from '../../../hooks/useLogbookQuery';
 import { useLogbook } from '../../../hooks/useRuntime';
 import { useToast } from '../../../hooks/useToast';
 import { translateNumberInputError } from '../../../i18n/inputErrors';
-import { listRateHistory, proposeRatePeriod, saveRatePeriod, type RatePeriodEdit } from '../../../logbook/rateCommands';
+import {
+  listRateHistory,
+  proposeRatePeriod,
+  saveRatePeriod,
+  type RatePeriodEdit,
+} from '../../../logbook/records/rateCommands';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatPeriodTitle } from './formatPeriodTitle';
 import { RateEffectNotice } from './RateEffectNotice';

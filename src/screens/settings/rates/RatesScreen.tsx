@@ -11,7 +11,7 @@ import { SectionLabel } from '../../../components/SectionLabel';
 import { StackScreen } from '../../../components/StackScreen';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLogbookQuery } from '../../../hooks/useLogbookQuery';
-import { getCurrentRates, listRateHistory } from '../../../logbook/rateCommands';
+import { getCurrentRates, listRateHistory } from '../../../logbook/records/rateCommands';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { formatPeriodTitle } from './formatPeriodTitle';
 

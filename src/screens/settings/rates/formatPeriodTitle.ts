@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Formatter } from '../../../i18n/createFormatter';
-import type { RateHistoryEntry } from '../../../logbook/rateCommands';
+import type { RateHistoryEntry } from '../../../logbook/records/rateCommands';
 
 export function formatPeriodTitle(t: TFunction, { formatDate }: Formatter, period: RateHistoryEntry): string {
   if (period.validFrom) return t('settings.rates.from', { date: formatDate(period.validFrom) });
