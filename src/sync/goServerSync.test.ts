@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import range from 'lodash/range';
-import { Client } from 'pg';
+import { userInfo } from 'node:os';
+import { Client, defaults } from 'pg';
 import { createDriveOfLength } from '../../dev/drives/drives';
 import { listAllTrips } from '../../dev/drives/recordFixes';
 import { replayDrive } from '../../dev/drives/replayDrive';
@@ -29,6 +30,8 @@ beforeAll(async () => {
 afterAll(() => server?.stop());
 
 async function queryServerRows(sql: string, parameters: string[]): Promise<Record<string, unknown>[]> {
+  // Like the Go driver, fall back to the system user; pg itself reads only $USER, which may be unset.
+  defaults.user = userInfo().username;
   const client = new Client(server.databaseUrl);
   await client.connect();
   try {
