@@ -11,7 +11,7 @@ import { appendTripNote, editTrip, finaliseTrip, markTripReviewed } from '../../
 import { writeTrip } from '../../src/logbook/trips/tripStore';
 import type { FakeClock } from '../fakes/fakeClock';
 import { createDemoTrip, createDemoTripLeg } from './createDemoTrip';
-import { CLIENTS, HOME, PRIVATE_DESTINATIONS, STUDIO, type DemoLocation } from './demoLocations';
+import { CLIENTS, FAMILY, HOME, PRIVATE_DESTINATIONS, STUDIO, type DemoLocation } from './demoLocations';
 
 const DEMO_DAY_COUNT = 380;
 /** Trips of the last days are drafts; those of the days before are reviewed; older ones are finalised. */
@@ -80,10 +80,10 @@ function addMasterRecords(logbook: Logbook) {
 
 type MasterRecords = ReturnType<typeof addMasterRecords>;
 
-/** The week: clients on Monday, Wednesday and Friday, the studio on Tuesday and Thursday, errands on Saturday. */
+/** The week: clients on Monday, Wednesday and Friday, the studio on Tuesday and Thursday, private at the weekend. */
 function planRoundTrip(logbook: Logbook, records: MasterRecords, day: Date, dayIndex: number): RoundTrip | undefined {
   const weekday = getDay(day);
-  const isDayOff = weekday === 0 || (dayIndex > REVIEWED_DAY_COUNT && dayIndex % 11 === 0);
+  const isDayOff = dayIndex > REVIEWED_DAY_COUNT && dayIndex % 11 === 0;
   if (isDayOff) return undefined;
   const roundTrip = {
     vehicleId: records.carId,
@@ -91,6 +91,10 @@ function planRoundTrip(logbook: Logbook, records: MasterRecords, day: Date, dayI
     departureMinute: 8 * 60 + ((dayIndex * 17) % 70),
     returnMinute: 14 * 60 + ((dayIndex * 41) % 200),
   };
+  if (weekday === 0) {
+    const vehicleId = dayIndex % 4 === 0 ? records.vanId : records.carId;
+    return { ...roundTrip, vehicleId, destination: FAMILY, edit: { category: 'private' } };
+  }
   if (weekday === 6) {
     return { ...roundTrip, destination: getCyclicItem(PRIVATE_DESTINATIONS, dayIndex), edit: { category: 'private' } };
   }

@@ -12,6 +12,7 @@ export interface DemoClient extends DemoLocation {
 // People and businesses are fictional.
 export const HOME: DemoLocation = { address: 'Lindenstraße 4, 48291 Telgte', lat: 51.9812, lon: 7.7861 };
 export const STUDIO: DemoLocation = { address: 'Steinfurter Straße 51, 48149 Münster', lat: 51.9716, lon: 7.6079 };
+export const FAMILY: DemoLocation = { address: 'Am Sparrenberg 14, 33602 Bielefeld', lat: 52.0148, lon: 8.5301 };
 
 export const CLIENTS: DemoClient[] = [
   {
