@@ -9,6 +9,12 @@ test('a BOM, CRLF, blank lines and empty optional cells are accepted', () => {
   ]);
 });
 
+test('semicolons and an upper-case header are accepted', () => {
+  const text = `${HEADER.toUpperCase()}\n1000,52.1,7.8,3,5`.replaceAll(',', ';');
+
+  expect(parseTrace(text)).toEqual([{ t: 1000, lat: 52.1, lon: 7.8, speed: 3, accuracy: 5 }]);
+});
+
 test('a header without rows has no fixes', () => {
   expect(parseTrace(HEADER)).toEqual([]);
 });
@@ -21,6 +27,7 @@ test.each([
   [`${HEADER}\n1,52,700,0,5`, 'line 2: longitude is "700"; expected a number from -180 to 180'],
   [`${HEADER}\n1,52,7,fast,5`, 'line 2: speed_mps is "fast"'],
   [`${HEADER}\n1,52,7`, 'line 2'],
+  [`${HEADER}\n1582890859,52,7,0,5`, 'timestamp_ms holds epoch seconds'],
 ])('the error for %j contains %j', (text, expectedMessage) => {
   expect(() => parseTrace(text)).toThrow(expectedMessage);
 });

@@ -24,10 +24,16 @@ const EXPECTED_VALUES: Record<Column, string> = {
   accuracy_m: 'a number or an empty cell',
 };
 
-function checkHeader(header: string[]): string[] {
+function parseHeader(cells: string[]): string[] {
+  const header = cells.map((cell) => cell.toLowerCase());
   const missingColumns = difference(Object.keys(EXPECTED_VALUES), header);
   if (missingColumns.length > 0) throw new Error(`missing column ${missingColumns.join(', ')} in the header`);
   return header;
+}
+
+/** As milliseconds, a ten-digit timestamp would be in early 1970. */
+function hasTimestampInSeconds({ t }: LocationFix): boolean {
+  return t >= 1e9 && t < 1e10;
 }
 
 /** Parses a GPS recording in file order. An error names the line, the column and the value. */
@@ -35,13 +41,14 @@ export function parseTrace(text: string): LocationFix[] {
   if (text.trim() === '') throw new Error(`empty file; expected the header ${Object.keys(EXPECTED_VALUES).join(',')}`);
   const rows: { record: Record<Column, string>; info: Info }[] = parse(text, {
     bom: true,
-    columns: checkHeader,
+    columns: parseHeader,
+    delimiter: [',', ';', '\t'],
     info: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     skip_empty_lines: true,
     trim: true,
   });
-  return rows.map(({ record, info }) => {
+  const fixes = rows.map(({ record, info }) => {
     const { data: row, error } = rowSchema.safeParse(record);
     if (error) {
       const column = error.issues[0]?.path[0] as Column;
@@ -55,4 +62,8 @@ export function parseTrace(text: string): LocationFix[] {
       accuracy: row.accuracy_m,
     };
   });
+  if (fixes.length > 0 && fixes.every(hasTimestampInSeconds)) {
+    throw new Error(`timestamp_ms holds epoch seconds, such as ${fixes[0]?.t}; expected epoch milliseconds`);
+  }
+  return fixes;
 }
