@@ -28,11 +28,13 @@ export function listOdometerReadings(logbook: Logbook, vehicleId: string): Odome
 
 /** Includes the open trip: a reading taken on arrival precedes the detection of that trip's end by five minutes. */
 function listOdometerTrips(logbook: Logbook, vehicleId: string, { fromTime, toTime }: TimeRange): OdometerTrip[] {
+  // Trips with the same start take the order that the reports give them.
   return selectJsonArray(
     logbook.database,
     `SELECT json_group_array(json_object('id', id, 'startAt', start_at, 'endAt', end_at,
               'gpsKm', gps_km, 'odoStart', odo_start, 'odoEnd', odo_end)) AS json
-     FROM trips WHERE vehicle_id = ? AND start_at BETWEEN ? AND ?`,
+     FROM (SELECT id, start_at, end_at, gps_km, odo_start, odo_end FROM trips
+           WHERE vehicle_id = ? AND start_at BETWEEN ? AND ? ORDER BY start_at, rowid)`,
     [vehicleId, fromTime, toTime],
   );
 }
