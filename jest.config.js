@@ -30,5 +30,7 @@ const logicProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which halves the speed on two.
+  maxWorkers: '100%',
   projects: [logicProject, createScreenProject('android'), createScreenProject('ios')],
 };
