@@ -43,7 +43,7 @@ export default defineConfig({
     },
     {
       name: 'Preview',
-      command: `npx expo export dev --platform web --no-minify && npx sirv dev/dist --quiet --port ${PREVIEW_PORT}`,
+      command: `npx expo export dev --platform web && npx sirv dev/dist --quiet --port ${PREVIEW_PORT}`,
       // NativeWind also loads the release's app.config.ts, which requires an https URL. Each test passes in API_URL.
       env: { ...EXPO_OFFLINE_VARIABLES, EXPO_PUBLIC_API_URL: 'https://api.wegbuch.example' },
       url: PREVIEW_URL,
